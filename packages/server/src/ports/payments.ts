@@ -1,0 +1,2 @@
+// The payment interface that an operator implements.
+export type PaymentProvider = object;
