@@ -1,0 +1,33 @@
+// Everything that the app needs from its platform. An entry point passes one
+// implementation to `buildRiderApp`.
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType, Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+import type { DateTimePickerProps } from './dateTimePicker.ts';
+import type { FileService } from './files.ts';
+import type { LinkService } from './links.ts';
+import type { LocationService } from './location.ts';
+import type { MapViewProps } from './mapView.ts';
+import type { PushService } from './push.ts';
+import type { SecureForm } from './secureForm.ts';
+import type { SocketFactory } from './socket.ts';
+
+export type SheetTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+export interface AppPorts {
+  /** The server's absolute HTTP(S) address, with no trailing slash. */
+  apiBaseUrl: string;
+  /** The transport of the HTTP client. */
+  httpAdapter: AxiosAdapter;
+  createSocket: SocketFactory;
+  MapView: ComponentType<MapViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** A text input that keeps its enclosing bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<SheetTextInputProps>;
+  location: LocationService;
+  files: FileService;
+  links: LinkService;
+  secureForm: SecureForm;
+  /** Without it, notices arrive only over the socket. */
+  push?: PushService;
+}

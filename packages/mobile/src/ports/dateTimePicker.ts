@@ -1,0 +1,12 @@
+/** A wall-clock time with no zone, as `YYYY-MM-DDTHH:mm`. */
+export type WallClockTime = string;
+
+/** An inline row of two fields that open the system's date and time pickers. */
+export interface DateTimePickerProps {
+  value: WallClockTime;
+  /** The limits restrict only the day. The caller validates the time. */
+  minimum: WallClockTime;
+  maximum: WallClockTime;
+  scheme: 'light' | 'dark';
+  onChange: (value: WallClockTime) => void;
+}
