@@ -1,11 +1,12 @@
 import type { Device } from '@evenfare/shared/contract/account';
 
 export interface PushMessage {
+  /** The notice or chat message id, which the socket also delivers. */
+  id: string;
   title: string;
-  body: string;
-  /** The stored notice that this message announces, for deduplication. */
-  noticeId: string | null;
+  text: string;
   rideId: string | null;
+  ticketId: string | null;
 }
 
 export interface PushService {
