@@ -1,7 +1,7 @@
-// Share links, and the allow-list of what a follower may see.
+// Following a ride: share links, what a follower may see, and the car's approach.
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint.ts';
-import { coordinateSchema } from './places.ts';
+import { coordinateSchema, routeSchema } from './places.ts';
 import { idParamsSchema } from './primitives.ts';
 import { rideStatusSchema } from './ride.ts';
 import { driverLocationSchema } from './tracking.ts';
@@ -17,6 +17,7 @@ export const sharedTripSchema = z
     stops: z.array(coordinateSchema),
     destination: coordinateSchema,
     reachedStopCount: z.number().int(),
+    driverDropCount: z.number().int(),
     driverFirstName: z.string().nullable(),
     vehicleModel: z.string().nullable(),
     bodyStyle: bodyStyleSchema,
@@ -43,6 +44,15 @@ export const sharingEndpoints = {
     summary: 'Revoke the share link',
     params: idParamsSchema,
     status: 204,
+  },
+  getApproachRoute: {
+    method: 'get',
+    path: '/rides/:id/approach',
+    access: 'rider',
+    summary: 'Route the assigned car from its latest position to the pickup',
+    params: idParamsSchema,
+    status: 200,
+    response: routeSchema,
   },
   getFollowerPage: {
     method: 'get',
