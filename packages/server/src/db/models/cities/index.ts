@@ -1,5 +1,14 @@
 import type { Sequelize } from 'sequelize';
+import { defineCityDatasetModel } from './cityDataset.ts';
+import { defineServiceAreaModel } from './serviceArea.ts';
+import { defineVehicleModel } from './vehicle.ts';
+import { defineVehicleClassModel } from './vehicleClass.ts';
 
-export function defineCityModels(_sequelize: Sequelize) {
-  return {};
+export function defineCityModels(sequelize: Sequelize) {
+  return {
+    CityDataset: defineCityDatasetModel(sequelize),
+    ServiceArea: defineServiceAreaModel(sequelize),
+    VehicleClass: defineVehicleClassModel(sequelize),
+    Vehicle: defineVehicleModel(sequelize),
+  };
 }

@@ -1,0 +1,3 @@
+export const sql = `
+  ALTER TABLE vehicle_classes ADD COLUMN luggage_count integer;
+`;

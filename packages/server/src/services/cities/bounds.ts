@@ -1,0 +1,20 @@
+// Bounding boxes in degrees.
+import type { Coordinate } from '@evenfare/shared/contract/places';
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+export function computeBounds(coordinates: Iterable<Coordinate>): Bounds {
+  const bounds = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lon } of coordinates) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.west = Math.min(bounds.west, lon);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.east = Math.max(bounds.east, lon);
+  }
+  return bounds;
+}
