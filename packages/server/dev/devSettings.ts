@@ -1,9 +1,8 @@
 // Development defaults for the settings that production requires explicitly.
-import path from 'node:path';
-import { PROJECT_DIRECTORY } from '../src/config/environment.ts';
+import type { Environment } from '../src/config/environment.ts';
 import {
   parseSettings,
-  type Environment,
+  LOCAL_STORAGE_VARIABLES,
   type Settings,
 } from '../src/config/settings.ts';
 
@@ -11,8 +10,7 @@ const RAISED_LIMIT = '100000000';
 
 const DEFAULT_VARIABLES = {
   PORT: '3000',
-  DATABASE_URL: 'postgres://localhost:5432/evenfare_dev',
-  DATA_DIR: path.join(PROJECT_DIRECTORY, '.data'),
+  ...LOCAL_STORAGE_VARIABLES,
   OPS_API_KEY: 'evenfare-development-operations-key',
   CODE_HASH_SECRET: 'evenfare-development-code-hash-secret',
   LOG_LEVEL: 'warn',
@@ -27,15 +25,9 @@ const DEFAULT_VARIABLES = {
 };
 
 export function parseDevSettings(environment: Environment): Settings {
-  const nonEmptyEntries = Object.entries(environment).filter(
-    ([, value]) => value
-  );
-  const variables = {
-    ...DEFAULT_VARIABLES,
-    ...Object.fromEntries(nonEmptyEntries),
-  };
+  const variables = { ...DEFAULT_VARIABLES, ...environment };
   const publicUrl =
-    environment.PUBLIC_URL || `http://localhost:${variables.PORT}`;
+    environment.PUBLIC_URL ?? `http://localhost:${variables.PORT}`;
   const settings = parseSettings({
     PRIVACY_POLICY_URL: `${publicUrl}/dev/legal/privacy`,
     TERMS_URL: `${publicUrl}/dev/legal/terms`,

@@ -2,10 +2,15 @@
 import path from 'node:path';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
-
-export type Environment = Record<string, string | undefined>;
+import { PROJECT_DIRECTORY, type Environment } from './environment.ts';
 
 const MIN_SECRET_LENGTH = 32;
+
+/** Defaults for the scripts and for development. The server has none. */
+export const LOCAL_STORAGE_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost:5432/evenfare_dev',
+  DATA_DIR: path.join(PROJECT_DIRECTORY, '.data'),
+};
 
 const requiredTextSchema = z.string('is not set');
 const secretSchema = requiredTextSchema.min(
@@ -80,10 +85,7 @@ function parseVariables<Schema extends z.ZodType>(
   schema: Schema,
   environment: Environment
 ): z.output<Schema> {
-  const nonEmptyEntries = Object.entries(environment)
-    .map(([name, value]) => [name, value?.trim()])
-    .filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = schema.safeParse(environment);
   if (!result.success) {
     throw new ConfigurationError(
       result.error.issues.map(
@@ -104,7 +106,10 @@ export function resolveUserPath(
 
 /** The subset of settings that the command-line scripts need. */
 export function parseStorageSettings(environment: Environment) {
-  const variables = parseVariables(storageVariablesSchema, environment);
+  const variables = parseVariables(storageVariablesSchema, {
+    ...LOCAL_STORAGE_VARIABLES,
+    ...environment,
+  });
   return {
     databaseUrl: variables.DATABASE_URL,
     dataDirectory: resolveUserPath(environment, variables.DATA_DIR),

@@ -3,7 +3,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dropDatabase, getDatabaseName } from '../../dev/databaseAdmin.ts';
+import { dropDatabase, getDatabaseName } from '../../src/db/createDatabase.ts';
 import { openDatabase } from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { seedTestCity } from './testCity.ts';

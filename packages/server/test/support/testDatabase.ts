@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import {
   createDatabase,
   replaceDatabaseName,
-} from '../../dev/databaseAdmin.ts';
+} from '../../src/db/createDatabase.ts';
 import { parseDevSettings } from '../../dev/devSettings.ts';
 import { readEnvironment } from '../../src/config/environment.ts';
 

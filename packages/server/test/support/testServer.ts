@@ -6,7 +6,7 @@ import path from 'node:path';
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
-import { dropDatabase } from '../../dev/databaseAdmin.ts';
+import { dropDatabase } from '../../src/db/createDatabase.ts';
 import { parseDevSettings } from '../../dev/devSettings.ts';
 import { createFakes } from '../../dev/fakes/createFakes.ts';
 import { openFakeStore } from '../../dev/fakes/fakeStore.ts';

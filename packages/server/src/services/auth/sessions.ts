@@ -55,7 +55,11 @@ export async function endSessions(
   where: WhereOptions,
   transaction: Transaction
 ): Promise<void> {
-  for (const session of await db.Session.findAll({ where, transaction })) {
+  for (const session of await db.Session.findAll({
+    where,
+    order: ['id'],
+    transaction,
+  })) {
     await session.destroy({ transaction });
     await publishChange(
       db,

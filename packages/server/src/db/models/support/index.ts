@@ -1,5 +1,10 @@
 import type { Sequelize } from 'sequelize';
+import { defineMessageModel } from './message.ts';
+import { defineTicketModel } from './ticket.ts';
 
-export function defineSupportModels(_sequelize: Sequelize) {
-  return {};
+export function defineSupportModels(sequelize: Sequelize) {
+  return {
+    Ticket: defineTicketModel(sequelize),
+    Message: defineMessageModel(sequelize),
+  };
 }

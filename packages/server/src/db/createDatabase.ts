@@ -1,6 +1,6 @@
-// Creates and drops databases for development, tests and benchmarks.
+// Creates and drops whole databases, through the server's `postgres` database.
 import pg from 'pg';
-import { addDefaultRole } from '../src/db/connectionUrl.ts';
+import { addDefaultRole } from './connectionUrl.ts';
 
 const INVALID_CATALOG_NAME = '3D000';
 
