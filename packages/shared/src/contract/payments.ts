@@ -26,27 +26,47 @@ const paymentMethodSchema = z
   .meta({ id: 'PaymentMethod' });
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
+const paymentStatusSchema = z.enum([
+  'pending',
+  'captured',
+  'failed',
+  'refunded',
+]);
+export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
+
+const paymentEventSchema = z.object({
+  kind: z.enum(['held', 'released', 'charged', 'refunded']),
+  amountCents: centsSchema,
+  at: instantSchema,
+  utcOffsetMin: z
+    .number()
+    .int()
+    .describe('Offset of the pickup’s zone at that instant'),
+  paymentMethod: paymentMethodSummarySchema.nullable(),
+  isFromHold: z.boolean().describe('Whether a charge was taken from a hold'),
+});
+export type PaymentEvent = z.infer<typeof paymentEventSchema>;
+
 /** The fields of a ride that describe its payment. */
 export const ridePaymentStateSchema = z.object({
   payment: z
-    .object({
-      status: z.enum(['pending', 'captured', 'failed', 'refunded']),
-      amountCents: centsSchema,
-    })
+    .object({ status: paymentStatusSchema, amountCents: centsSchema })
     .nullable()
     .describe('null once nothing is held or charged'),
   paymentMethod: paymentMethodSummarySchema.nullable(),
-  paymentEvents: z.array(
-    z.object({
-      kind: z.enum(['held', 'released', 'charged', 'refunded']),
-      amountCents: centsSchema,
-      at: instantSchema,
-    })
-  ),
+  paymentEvents: z.array(paymentEventSchema),
   owingCents: centsSchema,
+  isHoldFailed: z
+    .boolean()
+    .describe('Whether an open ride’s hold could not be renewed'),
   hasReceipt: z.boolean(),
 });
 export type RidePaymentState = z.infer<typeof ridePaymentStateSchema>;
+
+// The form navigates to this URL, so schemes that run code are rejected.
+const returnUrlSchema = createTextSchema(1, 500).pipe(
+  z.url({ protocol: /^(?!(javascript|vbscript|data|blob|file)$)/ })
+);
 
 export const paymentEndpoints = {
   createPaymentForm: {
@@ -54,7 +74,7 @@ export const paymentEndpoints = {
     path: '/payment-methods/form',
     access: 'rider',
     summary: 'Get the address of the provider’s secure form',
-    body: z.object({ returnUrl: createTextSchema(1, 500).pipe(z.url()) }),
+    body: z.object({ returnUrl: returnUrlSchema }),
     status: 200,
     response: z.object({ url: z.string(), state: z.string() }),
   },
