@@ -1,0 +1,101 @@
+// A dismissible sheet sized to its content. The enclosing Modal handles Android
+// Back and keeps screen readers inside the sheet.
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useReduceMotion } from '../../theme/useReduceMotion.ts';
+import { AppText } from './AppText.tsx';
+import { IconButton } from './IconButton.tsx';
+import { SheetBackground } from './SheetBackground.tsx';
+import { SheetHandle } from './SheetHandle.tsx';
+
+interface ModalSheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Called once the content is on screen and can take the focus. */
+  onOpened?: () => void;
+  children: ReactNode;
+}
+
+export function ModalSheet({
+  isOpen,
+  title,
+  onClose,
+  onOpened,
+  children,
+}: ModalSheetProps) {
+  const styles = useStyles();
+  const reduceMotion = useReduceMotion();
+  if (!isOpen) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onShow={onOpened}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <GestureHandlerRootView
+          style={styles.container}
+          onAccessibilityEscape={onClose}
+        >
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animateOnMount={!reduceMotion}
+            enablePanDownToClose
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={styles.content}>
+                <AppText role="heading" variant="title" style={styles.title}>
+                  {title}
+                </AppText>
+                {children}
+                {/* Last in the focus order, so the sheet's main action is first. */}
+                <View style={styles.close}>
+                  <IconButton
+                    icon={X}
+                    label="Close"
+                    color="muted"
+                    onPress={onClose}
+                  />
+                </View>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(
+  ({ colors, space, minTargetSize }, insets) => ({
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+    container: { flex: 1, marginTop: insets.top + minTargetSize },
+    content: {
+      gap: space.md,
+      paddingHorizontal: space.gutter,
+      paddingTop: space.sm,
+      paddingBottom: insets.bottom + space.gutter,
+    },
+    title: { marginRight: minTargetSize, marginBottom: space.xs },
+    close: { position: 'absolute', top: 0, right: space.sm },
+  })
+);

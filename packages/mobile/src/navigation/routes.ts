@@ -1,0 +1,43 @@
+// The routes of the stack and their parameters.
+import type { Ticket } from '@evenfare/shared/contract/support';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  ProfileSetup: undefined;
+
+  Home: undefined;
+  ScheduledRides: undefined;
+  ScheduledConfirmation: { rideId: string };
+  EditRide: { rideId: string };
+  SavedPlaces: undefined;
+  PlaceSearch: { kind: 'home' | 'work' | 'starred' };
+
+  LiveTrip: { rideId: string };
+
+  PaymentMethods: undefined;
+  TripEnd: { rideId: string };
+  History: undefined;
+  TripDetail: { rideId: string };
+
+  Profile: undefined;
+  EditProfile: undefined;
+  ChangeContact: undefined;
+  DeleteAccount: undefined;
+  Support: undefined;
+  Chat: { ticketId?: string; rideId?: string } | undefined;
+  Report: { kind: Exclude<Ticket['kind'], 'chat'>; rideId?: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+// React Navigation types useNavigation() through this global interface.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}
