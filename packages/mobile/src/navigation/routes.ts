@@ -1,10 +1,16 @@
 // The routes of the stack and their parameters.
 import type { Ticket } from '@evenfare/shared/contract/support';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { VerificationPurpose } from '../hooks/useContactVerification.ts';
 
 export type RouteParams = {
   Welcome: undefined;
-  SignIn: undefined;
+  ContactEntry: { purpose: VerificationPurpose };
+  CodeEntry: {
+    purpose: VerificationPurpose;
+    contact: string;
+    challengeId: string;
+  };
   ProfileSetup: undefined;
 
   Home: undefined;
@@ -23,10 +29,10 @@ export type RouteParams = {
 
   Profile: undefined;
   EditProfile: undefined;
-  ChangeContact: undefined;
   DeleteAccount: undefined;
   Support: undefined;
-  Chat: { ticketId?: string; rideId?: string } | undefined;
+  /** `threadId` identifies a conversation that has not reached the server yet. */
+  Chat: { ticketId?: string; threadId?: string; rideId?: string } | undefined;
   Report: { kind: Exclude<Ticket['kind'], 'chat'>; rideId?: string };
 };
 

@@ -1,6 +1,7 @@
 // Reads and changes the rider's profile, and keeps the session store current.
 import {
   accountEndpoints,
+  type ChallengeResponse,
   type ProfileUpdate,
   type User,
 } from '@evenfare/shared/contract/account';
@@ -34,6 +35,10 @@ export async function refreshCurrentUser(): Promise<void> {
 
 export async function updateProfile(body: ProfileUpdate): Promise<User> {
   return applyProfile(await callApi(accountEndpoints.updateProfile, { body }));
+}
+
+export async function changeContact(body: ChallengeResponse): Promise<void> {
+  applyProfile(await callApi(accountEndpoints.changeContact, { body }));
 }
 
 export function startProfileSync(): () => void {

@@ -4,9 +4,10 @@ import {
   type ChallengeResponse,
 } from '@evenfare/shared/contract/account';
 import { clearRiderStores } from '../stores/createRiderStore.ts';
-import { useSessionStore } from '../stores/sessionStore.ts';
+import { getSessionToken, useSessionStore } from '../stores/sessionStore.ts';
 import { callApi } from './api/callApi.ts';
 import { queryClient } from './queryClient.ts';
+import { revokeSession } from './sessionRevocation.ts';
 
 function clearRiderData(): Promise<void> {
   queryClient.clear();
@@ -19,4 +20,21 @@ export async function signIn(response: ChallengeResponse): Promise<void> {
   });
   if (user.id !== useSessionStore.getState().user?.id) await clearRiderData();
   await useSessionStore.setState({ token, user });
+}
+
+/** Works offline, and removes all of the rider's data from the phone. */
+export async function signOut(): Promise<void> {
+  const token = getSessionToken();
+  if (token) revokeSession(token);
+  useSessionStore.setState({ token: null, user: null });
+  await clearRiderData();
+}
+
+export async function deleteAccount(maxFeeCents: number): Promise<void> {
+  // An explicit token, because erasure can end the session before the response.
+  await callApi(accountEndpoints.deleteAccount, {
+    query: { maxFeeCents },
+    sessionToken: getSessionToken() ?? undefined,
+  });
+  await signOut();
 }

@@ -1,4 +1,4 @@
-// The temporary banners. The newest is shown, and older ones follow it.
+// The temporary banners, newest first.
 import type { Tone } from '../theme/tones.ts';
 import { createRiderStore } from './createRiderStore.ts';
 

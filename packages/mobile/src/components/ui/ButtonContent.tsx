@@ -8,7 +8,7 @@ import { Icon } from './Icon.tsx';
 
 interface ButtonContentProps {
   label: string;
-  variant: 'strong' | 'label';
+  variant: 'strong' | 'label' | 'control';
   color: ColorName;
   icon?: LucideIcon;
   isBusy: boolean;

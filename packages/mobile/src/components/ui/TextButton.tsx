@@ -6,6 +6,8 @@ import { Touchable } from './Touchable.tsx';
 
 interface TextButtonProps extends Omit<ButtonProps, 'variant' | 'ref'> {
   tone?: 'accent' | 'danger' | 'neutral';
+  /** Uses the smaller text size. */
+  isCompact?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -16,6 +18,7 @@ export function TextButton({
   icon,
   isBusy = false,
   isDisabled = false,
+  isCompact = false,
   accessibilityLabel,
   style,
 }: TextButtonProps) {
@@ -30,7 +33,7 @@ export function TextButton({
     >
       <ButtonContent
         label={label}
-        variant="label"
+        variant={isCompact ? 'control' : 'label'}
         color={tone === 'neutral' ? 'ink' : tone}
         icon={icon}
         isBusy={isBusy}

@@ -45,3 +45,13 @@ export function isDefiniteRefusal(error: unknown): boolean {
     error instanceof ApiError && HTTP_STATUS_BY_ERROR_CODE[error.code] < 500
   );
 }
+
+/** The server's message for one field of a rejected request. */
+export function getFieldError(
+  error: unknown,
+  fieldName: string
+): string | undefined {
+  const message =
+    hasErrorCode(error, 'invalid_request') && error.details?.[fieldName];
+  return typeof message === 'string' ? message : undefined;
+}

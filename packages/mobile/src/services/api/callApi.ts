@@ -26,6 +26,8 @@ import { httpClient, type UrlInput } from './httpClient.ts';
 
 interface CallOptions {
   signal?: AxiosRequestConfig['signal'];
+  /** Defaults to the token of the current session. */
+  sessionToken?: string;
 }
 
 interface RequestInput extends UrlInput, CallOptions {
@@ -68,7 +70,8 @@ export async function callApi(
   endpoint: Endpoint,
   input: RequestInput = {}
 ): Promise<unknown> {
-  const token = endpoint.access === 'rider' ? getSessionToken() : null;
+  const { sessionToken = getSessionToken() } = input;
+  const token = endpoint.access === 'rider' ? sessionToken : null;
   const response = await sendRequest({
     method: endpoint.method,
     url: buildEndpointPath(endpoint, input.params),
@@ -82,11 +85,14 @@ export async function callApi(
   });
 
   // A response to a previous session must neither end nor fill the current one.
-  if (token && token !== getSessionToken()) throw createSessionEndedError();
+  const isCurrentSession = sessionToken === getSessionToken();
+  if (token && !isCurrentSession && !input.sessionToken) {
+    throw createSessionEndedError();
+  }
   if (response.status < 300) return response.data;
 
   const error = parseErrorBody(response.data);
-  if (response.status === 401) expireSession();
-  if (error.code === 'blocked') markCurrentUserBlocked();
+  if (isCurrentSession && response.status === 401) expireSession();
+  if (isCurrentSession && error.code === 'blocked') markCurrentUserBlocked();
   throw error;
 }

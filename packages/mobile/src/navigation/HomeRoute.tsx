@@ -1,0 +1,6 @@
+// The root of a signed-in stack.
+import { LoadingState } from '../components/ui/LoadingState.tsx';
+
+export function HomeRoute() {
+  return <LoadingState />;
+}
