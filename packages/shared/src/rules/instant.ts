@@ -16,3 +16,10 @@ export function isAfter(instant: Instant, limit: Instant): boolean {
 export function getLaterInstant(first: Instant, second: Instant): Date {
   return new Date(isAfter(first, second) ? first : second);
 }
+
+export function isSameInstant(
+  instant: Instant,
+  other: Instant | null
+): boolean {
+  return other !== null && toEpochMs(instant) === toEpochMs(other);
+}

@@ -1,0 +1,15 @@
+import type { Transaction } from 'sequelize';
+import type { OutboxMessageRow } from '../../db/models/rides/outboxMessage.ts';
+import type { ServiceContext } from '../context.ts';
+
+/** Adds a message to the outbox. A job delivers it after `transaction` commits. */
+export async function queueMessage(
+  { db, clock }: ServiceContext,
+  message: Pick<OutboxMessageRow, 'userId' | 'channel' | 'toggle' | 'content'>,
+  transaction: Transaction
+): Promise<void> {
+  await db.OutboxMessage.create(
+    { ...message, nextAttemptAt: clock.now() },
+    { transaction, returning: false }
+  );
+}

@@ -1,0 +1,126 @@
+// Reads single rides and pages of rides, for riders and for operations.
+import { uuidSchema } from '@evenfare/shared/contract/primitives';
+import type { RideStatus } from '@evenfare/shared/contract/ride';
+import { Op, type WhereAttributeHash } from 'sequelize';
+import type { RideAttributes } from '../../db/models/rides/ride.ts';
+import type { ServiceContext } from '../context.ts';
+import { createInvalidFieldError, createNotFoundError } from '../errors.ts';
+
+const RIDER_PAGE_SIZE = 20;
+const OPS_PAGE_SIZE = 50;
+
+type RideFilter = WhereAttributeHash<RideAttributes>;
+
+const OPS_FILTER: RideFilter = { confirmedAt: { [Op.ne]: null } };
+
+const FILTER_BY_SCOPE = {
+  open: { endedAt: null },
+  past: { endedAt: { [Op.ne]: null } },
+} satisfies Record<string, RideFilter>;
+
+/** Identifies a ride on behalf of a rider. Another rider's is `not_found`. */
+export type OwnRideKey = Pick<RideAttributes, 'id' | 'userId'>;
+
+interface RidePage {
+  rides: RideAttributes[];
+  nextCursor: string | null;
+}
+
+function getRide(
+  { db }: ServiceContext,
+  where: RideFilter
+): Promise<RideAttributes> {
+  return db.Ride.findOne({
+    where,
+    raw: true,
+    rejectOnEmpty: createNotFoundError('ride'),
+  });
+}
+
+// A cursor is the id of a page's last ride. The sequence number would disclose
+// the service's booking volume.
+async function getCursorFilter(
+  { db }: ServiceContext,
+  cursor: string | undefined
+): Promise<RideFilter> {
+  if (cursor === undefined) {
+    return {};
+  }
+  const lastRide = uuidSchema.safeParse(cursor).success
+    ? await db.Ride.findByPk(cursor, { attributes: ['sequence'], raw: true })
+    : null;
+  if (!lastRide) {
+    throw createInvalidFieldError('cursor', 'That page doesn’t exist.');
+  }
+  return { sequence: { [Op.lt]: lastRide.sequence } };
+}
+
+async function loadPage(
+  context: ServiceContext,
+  filter: RideFilter,
+  cursor: string | undefined,
+  pageSize: number
+): Promise<RidePage> {
+  const rows = await context.db.Ride.findAll({
+    where: { ...filter, ...(await getCursorFilter(context, cursor)) },
+    order: [['sequence', 'DESC']],
+    limit: pageSize + 1,
+    raw: true,
+  });
+  const rides = rows.slice(0, pageSize);
+  const cursorRide = rows.length > pageSize ? rides.at(-1) : null;
+  return { rides, nextCursor: cursorRide?.id ?? null };
+}
+
+export function getOwnRide(
+  context: ServiceContext,
+  { id, userId }: OwnRideKey
+): Promise<RideAttributes> {
+  return getRide(context, { id, userId });
+}
+
+export function listOwnRides(
+  context: ServiceContext,
+  userId: string,
+  { scope, cursor }: { scope?: keyof typeof FILTER_BY_SCOPE; cursor?: string }
+): Promise<RidePage> {
+  return loadPage(
+    context,
+    { userId, isDiscarded: false, ...(scope && FILTER_BY_SCOPE[scope]) },
+    cursor,
+    RIDER_PAGE_SIZE
+  );
+}
+
+export function findRidesByIds(
+  { db }: ServiceContext,
+  rideIds: string[]
+): Promise<RideAttributes[]> {
+  return db.Ride.findAll({ where: { id: rideIds }, raw: true });
+}
+
+export function getOpsRide(
+  context: ServiceContext,
+  rideId: string
+): Promise<RideAttributes> {
+  return getRide(context, { id: rideId, ...OPS_FILTER });
+}
+
+export function listOpsRides(
+  context: ServiceContext,
+  { status, cursor }: { status?: RideStatus; cursor?: string }
+): Promise<RidePage> {
+  return loadPage(
+    context,
+    { ...OPS_FILTER, ...(status && { status }) },
+    cursor,
+    OPS_PAGE_SIZE
+  );
+}
+
+export function findOpsRidesByIds(
+  { db }: ServiceContext,
+  rideIds: string[]
+): Promise<RideAttributes[]> {
+  return db.Ride.findAll({ where: { id: rideIds, ...OPS_FILTER }, raw: true });
+}
