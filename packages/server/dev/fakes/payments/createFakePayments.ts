@@ -1,11 +1,18 @@
-import { Router } from 'express';
 import type pg from 'pg';
 import type { Clock } from '../../../src/ports/clock.ts';
+import { createFakeLedger } from './fakeLedger.ts';
+import { createFakePaymentsRouter } from './fakePaymentsRouter.ts';
+import { createFakeProvider } from './fakeProvider.ts';
 
-export function createFakePayments(_options: {
+export async function createFakePayments(options: {
   store: pg.Pool;
   clock: Clock;
   publicUrl: string;
 }) {
-  return Promise.resolve({ provider: {}, router: Router() });
+  const ledger = await createFakeLedger(options.store);
+  return {
+    ledger,
+    provider: createFakeProvider(ledger, options.clock, options.publicUrl),
+    router: createFakePaymentsRouter(ledger),
+  };
 }

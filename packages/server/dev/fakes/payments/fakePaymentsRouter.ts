@@ -1,0 +1,40 @@
+// Serves the fake provider's hosted form and its books.
+import { paymentEndpoints } from '@evenfare/shared/contract/payments';
+import {
+  clientIdSchema,
+  uuidSchema,
+} from '@evenfare/shared/contract/primitives';
+import { Router } from 'express';
+import { z } from 'zod';
+import { parseInput } from '../../../src/middleware/parseInput.ts';
+import type { FakeLedger } from './fakeLedger.ts';
+import { renderFormPage } from './renderFormPage.ts';
+
+export const FORM_PATH = '/dev/payment-form';
+
+const formQuerySchema = paymentEndpoints.createPaymentForm.body.extend({
+  state: clientIdSchema,
+});
+const ledgerQuerySchema = z.object({ rideId: uuidSchema.optional() });
+
+export function createFakePaymentsRouter(ledger: FakeLedger): Router {
+  const router = Router();
+
+  router.get(FORM_PATH, (request, response) => {
+    const { returnUrl, state } = parseInput(formQuerySchema, request.query);
+    // The browser preview frames this page from another origin.
+    response.removeHeader('X-Frame-Options');
+    response.setHeader(
+      'Content-Security-Policy',
+      "default-src 'none'; style-src 'unsafe-inline'"
+    );
+    response.type('html').send(renderFormPage(returnUrl, state));
+  });
+
+  router.get('/dev/ledger', async (request, response) => {
+    const { rideId } = parseInput(ledgerQuerySchema, request.query);
+    response.json({ items: await ledger.listEntries(rideId) });
+  });
+
+  return router;
+}

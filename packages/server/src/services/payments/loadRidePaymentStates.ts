@@ -1,0 +1,73 @@
+import type {
+  PaymentStatus,
+  RidePaymentState,
+} from '@evenfare/shared/contract/payments';
+import type { RideAttributes } from '../../db/models/rides/ride.ts';
+import type { ServiceContext } from '../context.ts';
+import { computeCollectedCents } from './ledger.ts';
+import {
+  listPaymentEvents,
+  type OperationWithMethod,
+} from './listPaymentEvents.ts';
+import { OPERATION_COLUMNS_SQL } from './loadLedger.ts';
+
+const PAYMENT_STATES_SQL = `
+  SELECT ${OPERATION_COLUMNS_SQL},
+    payment.status AS "paymentStatus", payment.amount_cents AS "paymentCents",
+    payment.owing_cents AS "owingCents", payment.is_hold_failed AS "isHoldFailed",
+    (
+      SELECT json_build_object('kind', kind, 'brand', brand, 'last4', last4)
+      FROM payment_methods WHERE id = operation.payment_method_id
+    ) AS "paymentMethod"
+  FROM payments payment
+  JOIN payment_operations operation USING (ride_id)
+  WHERE payment.ride_id = ANY($1)
+  ORDER BY operation.sequence`;
+
+interface PaymentStateRow extends OperationWithMethod {
+  paymentStatus: PaymentStatus | null;
+  paymentCents: number;
+  owingCents: number;
+  isHoldFailed: boolean;
+}
+
+function buildPaymentState(
+  rows: PaymentStateRow[],
+  timeZone: string
+): RidePaymentState {
+  const latestRow = rows.findLast(
+    ({ kind }) => kind !== 'release' && kind !== 'refund'
+  );
+  return {
+    payment: latestRow?.paymentStatus
+      ? { status: latestRow.paymentStatus, amountCents: latestRow.paymentCents }
+      : null,
+    paymentMethod: latestRow?.paymentMethod ?? null,
+    paymentEvents: listPaymentEvents(rows, timeZone),
+    owingCents: latestRow?.owingCents ?? 0,
+    isHoldFailed: latestRow?.isHoldFailed ?? false,
+    hasReceipt: computeCollectedCents(rows) > 0,
+  };
+}
+
+/** Returns an entry for every ride, by ride id, from one statement. */
+export async function loadRidePaymentStates(
+  { db }: ServiceContext,
+  rides: Pick<RideAttributes, 'id' | 'timeZone'>[]
+): Promise<Map<string, RidePaymentState>> {
+  const rowsByRideId = new Map<string, PaymentStateRow[]>(
+    rides.map(ride => [ride.id, []])
+  );
+  const rows = await db.selectRows<PaymentStateRow>(PAYMENT_STATES_SQL, [
+    [...rowsByRideId.keys()],
+  ]);
+  for (const row of rows) {
+    rowsByRideId.get(row.rideId)?.push(row);
+  }
+  return new Map(
+    rides.map(({ id, timeZone }) => [
+      id,
+      buildPaymentState(rowsByRideId.get(id) ?? [], timeZone),
+    ])
+  );
+}
