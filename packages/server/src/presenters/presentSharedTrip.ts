@@ -13,6 +13,7 @@ export function presentSharedTrip(ride: Ride): SharedTrip {
   return {
     status: ride.status,
     scheduledFor: ride.scheduledFor,
+    startedAt: ride.startedAt,
     utcOffsetMin: ride.utcOffsetMin,
     routePolyline: ride.routePolyline,
     pickup: presentCoordinate(ride.pickup),

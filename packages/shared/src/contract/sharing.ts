@@ -11,6 +11,7 @@ export const sharedTripSchema = z
   .object({
     status: rideStatusSchema,
     scheduledFor: z.string().nullable(),
+    startedAt: z.string().nullable(),
     utcOffsetMin: z.number().int(),
     routePolyline: z.string(),
     pickup: coordinateSchema,

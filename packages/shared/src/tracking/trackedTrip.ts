@@ -7,6 +7,7 @@ export interface TrackedTrip extends Pick<
   SharedTrip,
   | 'status'
   | 'scheduledFor'
+  | 'startedAt'
   | 'utcOffsetMin'
   | 'pickup'
   | 'destination'

@@ -4,6 +4,7 @@ import {
   formatRelativeTime,
   formatTimeSpan,
 } from '../format/time.ts';
+import { isAfter } from '../rules/instant.ts';
 import { isCarAtStop } from './routeProgress.ts';
 import type { TrackedTrip } from './trackedTrip.ts';
 
@@ -43,8 +44,9 @@ export function formatTripHeadline(
   }
 }
 
-function describeEstimate({ location, utcOffsetMin }: TrackedTrip) {
-  if (!location) {
+function describeEstimate({ location, startedAt, utcOffsetMin }: TrackedTrip) {
+  // A position from before the trip started carries the pickup's estimate.
+  if (!location || (startedAt !== null && isAfter(startedAt, location.at))) {
     return { countdown: '– min', clockTime: null };
   }
   const arrivalMs = Date.parse(location.at) + location.etaS * 1000;

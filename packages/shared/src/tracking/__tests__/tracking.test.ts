@@ -33,6 +33,7 @@ function createRoundTrip(overrides = {}) {
   return {
     status: 'in_trip',
     scheduledFor: null,
+    startedAt: REPORTED_AT,
     utcOffsetMin: -300,
     pickup: origin,
     destination: origin,
@@ -145,6 +146,11 @@ describe('status wording', () => {
       countdown: '– min',
       clockTime: null,
     });
+  });
+
+  it('does not present the pickup estimate as the drop-off estimate', () => {
+    const trip = createRoundTrip({ startedAt: '2027-03-10T15:00:01Z' });
+    expect(describeArrival(trip).clockTime).toBeNull();
   });
 
   it('says that a dropped ride needs a new driver', () => {

@@ -1,0 +1,25 @@
+// The late notice and its free cancellation. It stays until the car arrives.
+import type { Ride } from '@evenfare/shared/contract/ride';
+import { isBeforeTrip } from '@evenfare/shared/rules/rideTransitions';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { Banner } from '../ui/Banner.tsx';
+
+interface LateBannerProps {
+  ride: Ride;
+  onCancel: () => void;
+}
+
+export function LateBanner({ ride, onCancel }: LateBannerProps) {
+  const isAwaitingCar = isBeforeTrip(ride.status) && ride.status !== 'arrived';
+  if (ride.lateNoticeAt === null || !isAwaitingCar) return null;
+
+  return (
+    <Banner
+      tone="caution"
+      icon={ClockAlert}
+      title="Your ride is running late"
+      detail="We’re sorry. Wait, or cancel at no cost."
+      action={{ label: 'Cancel for free', onPress: onCancel }}
+    />
+  );
+}

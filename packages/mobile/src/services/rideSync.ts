@@ -1,0 +1,55 @@
+// Keeps every open ride subscribed on the socket, and stores what it delivers.
+import { combineCleanups } from '../helpers/combineCleanups.ts';
+import { recordCarLocation } from '../stores/carLocationStore.ts';
+import {
+  cacheRide,
+  selectOpenRides,
+  useRideStore,
+} from '../stores/rideStore.ts';
+import { queryClient } from './queryClient.ts';
+import { addFrameListener, subscribeToRide } from './riderSocket.ts';
+import { openRidesQuery } from './rides.ts';
+
+/** Finds rides that were booked on another device. */
+function discoverOpenRides() {
+  void queryClient.prefetchQuery(openRidesQuery);
+}
+
+export function startRideSync(): () => void {
+  const unsubscribersByRideId = new Map<string, () => void>();
+
+  function updateSubscriptions() {
+    const openRideIds = selectOpenRides(useRideStore.getState()).map(
+      ride => ride.id
+    );
+    for (const [rideId, unsubscribe] of unsubscribersByRideId) {
+      if (!openRideIds.includes(rideId)) {
+        unsubscribersByRideId.delete(rideId);
+        unsubscribe();
+      }
+    }
+    for (const rideId of openRideIds) {
+      if (!unsubscribersByRideId.has(rideId)) {
+        unsubscribersByRideId.set(rideId, subscribeToRide(rideId));
+      }
+    }
+  }
+
+  updateSubscriptions();
+  return combineCleanups(
+    useRideStore.subscribe(updateSubscriptions),
+    addFrameListener('ready', discoverOpenRides),
+    addFrameListener('notice', ({ notice: { rideId } }) => {
+      if (rideId && !useRideStore.getState().ridesById[rideId]) {
+        discoverOpenRides();
+      }
+    }),
+    addFrameListener('ride', frame => cacheRide(frame.ride)),
+    addFrameListener('location', ({ type: _type, ...location }) => {
+      if (unsubscribersByRideId.has(location.rideId)) {
+        recordCarLocation(location);
+      }
+    }),
+    () => unsubscribersByRideId.forEach(unsubscribe => unsubscribe())
+  );
+}
