@@ -4,14 +4,8 @@ import type { UtcOffset } from '../contract/areas.ts';
 
 const MS_PER_MINUTE = 60_000;
 
-/** A calendar date and time of day with no zone. `month` runs from 1 to 12. */
-export interface WallClockTime {
-  year: number;
-  month: number;
-  day: number;
-  hour: number;
-  minute: number;
-}
+/** A date and time of day with no zone, as `YYYY-MM-DDTHH:mm`. */
+export type WallClockTime = string;
 
 /** The offset in force at `instantMs`. The first entry also covers the past. */
 export function findUtcOffsetMin(
@@ -33,14 +27,9 @@ export function convertToWallClock(
   utcOffsets: UtcOffset[]
 ): WallClockTime {
   const offsetMs = findUtcOffsetMin(utcOffsets, instantMs) * MS_PER_MINUTE;
-  const shifted = new Date(instantMs + offsetMs);
-  return {
-    year: shifted.getUTCFullYear(),
-    month: shifted.getUTCMonth() + 1,
-    day: shifted.getUTCDate(),
-    hour: shifted.getUTCHours(),
-    minute: shifted.getUTCMinutes(),
-  };
+  return new Date(instantMs + offsetMs)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DDTHH:mm'.length);
 }
 
 /**
@@ -51,8 +40,7 @@ export function resolveWallClock(
   time: WallClockTime,
   utcOffsets: UtcOffset[]
 ): number[] {
-  const { year, month, day, hour, minute } = time;
-  const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
+  const wallClockMs = Date.parse(`${time}:00Z`);
   const distinctOffsets = new Set(utcOffsets.map(({ minutes }) => minutes));
   return [...distinctOffsets]
     .flatMap(offsetMin => {

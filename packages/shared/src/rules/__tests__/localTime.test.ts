@@ -17,19 +17,18 @@ const LORD_HOWE = [
 ];
 
 function resolveText(text, utcOffsets) {
-  const [year, month, day, hour, minute] = text.split(/[- :]/).map(Number);
-  return resolveWallClock({ year, month, day, hour, minute }, utcOffsets).map(
-    instantMs => new Date(instantMs).toISOString().slice(0, 16)
+  return resolveWallClock(text, utcOffsets).map(instantMs =>
+    new Date(instantMs).toISOString().slice(0, 16)
   );
 }
 
 describe('resolveWallClock', () => {
   it.each([
-    ['2027-03-14 01:59', '2027-03-14T06:59'],
-    ['2027-03-14 03:00', '2027-03-14T07:00'],
-    ['2027-03-14 05:00', '2027-03-14T09:00'],
-    ['2027-11-07 00:59', '2027-11-07T04:59'],
-    ['2027-11-07 02:00', '2027-11-07T07:00'],
+    ['2027-03-14T01:59', '2027-03-14T06:59'],
+    ['2027-03-14T03:00', '2027-03-14T07:00'],
+    ['2027-03-14T05:00', '2027-03-14T09:00'],
+    ['2027-11-07T00:59', '2027-11-07T04:59'],
+    ['2027-11-07T02:00', '2027-11-07T07:00'],
   ])('maps %s in New York to the single instant %sZ', (text, expected) => {
     expect(resolveText(text, NEW_YORK)).toEqual([expected]);
   });
@@ -37,19 +36,19 @@ describe('resolveWallClock', () => {
   it.each(['02:00', '02:30', '02:59'])(
     'finds no instant for %s when the clocks skip that hour',
     time => {
-      expect(resolveText(`2027-03-14 ${time}`, NEW_YORK)).toEqual([]);
+      expect(resolveText(`2027-03-14T${time}`, NEW_YORK)).toEqual([]);
     }
   );
 
   it('finds both instants, earlier first, when an hour repeats', () => {
-    expect(resolveText('2027-11-07 01:30', NEW_YORK)).toEqual([
+    expect(resolveText('2027-11-07T01:30', NEW_YORK)).toEqual([
       '2027-11-07T05:30',
       '2027-11-07T06:30',
     ]);
   });
 
   it('handles a 30-minute change east of Greenwich', () => {
-    expect(resolveText('2027-04-04 01:45', LORD_HOWE)).toEqual([
+    expect(resolveText('2027-04-04T01:45', LORD_HOWE)).toEqual([
       '2027-04-03T14:45',
       '2027-04-03T15:15',
     ]);
