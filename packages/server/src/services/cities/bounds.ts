@@ -18,3 +18,30 @@ export function computeBounds(coordinates: Iterable<Coordinate>): Bounds {
   }
   return bounds;
 }
+
+export function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  return (
+    outer.south <= inner.south &&
+    outer.west <= inner.west &&
+    outer.north >= inner.north &&
+    outer.east >= inner.east
+  );
+}
+
+export function intersectsBounds(a: Bounds, b: Bounds): boolean {
+  return (
+    a.south <= b.north &&
+    a.west <= b.east &&
+    a.north >= b.south &&
+    a.east >= b.west
+  );
+}
+
+export function padBounds(bounds: Bounds, paddingDegrees: number): Bounds {
+  return {
+    south: bounds.south - paddingDegrees,
+    west: bounds.west - paddingDegrees,
+    north: bounds.north + paddingDegrees,
+    east: bounds.east + paddingDegrees,
+  };
+}

@@ -2,3 +2,7 @@
 export class CityImportError extends Error {
   override name = 'CityImportError';
 }
+
+export function describeError(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -29,6 +29,7 @@ export interface MapMultipolygon {
 
 /** Holds tagged elements only. */
 export interface MapData {
+  /** The bounds of the streets. */
   bounds: Bounds;
   nodes: MapNode[];
   ways: MapWay[];

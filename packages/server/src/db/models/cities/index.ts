@@ -1,7 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import { defineCityDatasetModel } from './cityDataset.ts';
 import { defineServiceAreaModel } from './serviceArea.ts';
-import { defineVehicleModel } from './vehicle.ts';
 import { defineVehicleClassModel } from './vehicleClass.ts';
 
 export function defineCityModels(sequelize: Sequelize) {
@@ -9,6 +8,5 @@ export function defineCityModels(sequelize: Sequelize) {
     CityDataset: defineCityDatasetModel(sequelize),
     ServiceArea: defineServiceAreaModel(sequelize),
     VehicleClass: defineVehicleClassModel(sequelize),
-    Vehicle: defineVehicleModel(sequelize),
   };
 }

@@ -1,0 +1,88 @@
+// Streams an .osm or .osm.pbf file and collects its elements.
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { CityImportError, describeError } from '../importError.ts';
+import type { MapNode } from '../mapData.ts';
+import { NodeStore } from './nodeStore.ts';
+import type { OsmElement, OsmRelation, OsmWay } from './osmElement.ts';
+import { parsePbf } from './parsePbf.ts';
+import { parseXml } from './parseXml.ts';
+
+export interface Extract {
+  nodeStore: NodeStore;
+  taggedNodes: MapNode[];
+  waysById: Map<number, OsmWay>;
+  relations: OsmRelation[];
+}
+
+export function isPbfPath(mapPath: string): boolean {
+  return /\.pbf$/i.test(mapPath);
+}
+
+async function* readChunks(
+  mapPath: string,
+  onProgress: (fraction: number) => void
+): AsyncGenerator<Buffer> {
+  try {
+    const { size } = await stat(mapPath);
+    const stream = createReadStream(mapPath);
+    for await (const chunk of stream) {
+      yield chunk;
+      onProgress(stream.bytesRead / size);
+    }
+  } catch (error) {
+    throw new CityImportError(
+      `The map ${mapPath} cannot be opened: ${describeError(error)}`
+    );
+  }
+}
+
+function addElement(extract: Extract, element: OsmElement): void {
+  if (element.type === 'way') {
+    extract.waysById.set(element.id, element);
+  } else if (element.type === 'relation') {
+    extract.relations.push(element);
+  } else {
+    const { id, lat, lon, tags } = element;
+    if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+      throw new Error(`node ${id} has no valid coordinate`);
+    }
+    extract.nodeStore.addNode(id, element);
+    if (tags) {
+      extract.taggedNodes.push({ id, lat, lon, tags });
+    }
+  }
+}
+
+export async function readExtract(
+  mapPath: string,
+  onProgress: (fraction: number) => void
+): Promise<Extract> {
+  const extract: Extract = {
+    nodeStore: new NodeStore(),
+    taggedNodes: [],
+    waysById: new Map(),
+    relations: [],
+  };
+  const lastIdByType = { node: 0, way: 0, relation: 0 };
+  const parseElements = isPbfPath(mapPath) ? parsePbf : parseXml;
+  try {
+    await parseElements(readChunks(mapPath, onProgress), element => {
+      // Both NodeStore and Valhalla depend on this order.
+      if (!(element.id > lastIdByType[element.type])) {
+        throw new CityImportError(
+          `The map ${mapPath} is not sorted by unique positive id (at ${element.type} ${element.id}). Run "osmium sort" and "osmium renumber" on it.`
+        );
+      }
+      lastIdByType[element.type] = element.id;
+      addElement(extract, element);
+    });
+  } catch (error) {
+    throw error instanceof CityImportError
+      ? error
+      : new CityImportError(
+          `The map ${mapPath} is truncated or corrupt (${describeError(error)}). Download it again.`
+        );
+  }
+  return extract;
+}

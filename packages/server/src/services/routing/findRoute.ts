@@ -1,0 +1,58 @@
+import type { Coordinate, Route } from '@evenfare/shared/contract/places';
+import {
+  encodeRoutePolyline,
+  parseRoutePolyline,
+} from '@evenfare/shared/geo/routePolyline';
+import { CAR_COSTING, catchNoPath, type Router } from './router.ts';
+import {
+  createCurbLocation,
+  resolveCurbLocations,
+  type RouterLocation,
+} from './snapping.ts';
+
+const VALHALLA_SHAPE_PRECISION = 6;
+
+interface RouteResponse {
+  trip: {
+    /** `length` is in kilometers and `time` in seconds. */
+    summary: { length: number; time: number };
+    legs: { shape: string }[];
+  };
+}
+
+function requestRoute(router: Router, locations: RouterLocation[]) {
+  return catchNoPath<RouteResponse>(
+    router.route({ ...CAR_COSTING, locations, directions_type: 'none' })
+  );
+}
+
+/** Returns the route through `coordinates` in order, or null if there is none. */
+export async function findRoute(
+  router: Router,
+  coordinates: Coordinate[]
+): Promise<Route | null> {
+  const locations = coordinates.map(coordinate =>
+    createCurbLocation(coordinate)
+  );
+  const response =
+    (await requestRoute(router, locations)) ??
+    (await requestRoute(
+      router,
+      await resolveCurbLocations(router, coordinates)
+    ));
+  if (!response) {
+    return null;
+  }
+  const { summary, legs } = response.trip;
+  // Each later leg repeats the last point of the leg before it.
+  const shape = legs.flatMap((leg, index) =>
+    parseRoutePolyline(leg.shape, VALHALLA_SHAPE_PRECISION).slice(
+      index === 0 ? 0 : 1
+    )
+  );
+  return {
+    distanceM: Math.round(summary.length * 1000),
+    durationS: Math.round(summary.time),
+    routePolyline: encodeRoutePolyline(shape),
+  };
+}
