@@ -1,0 +1,67 @@
+// The booking that the rider is putting together on Home.
+import type { Trip } from '@evenfare/shared/contract/places';
+import { listTripPlaces } from '@evenfare/shared/rules/stops';
+import { EMPTY_WAYPOINTS, type Waypoints } from '../helpers/waypoints.ts';
+import { createRiderStore } from './createRiderStore.ts';
+
+export interface BookingDraft {
+  step: 'home' | 'route' | 'vehicles';
+  /** A null pickup stands for the phone's current position. */
+  waypoints: Waypoints;
+  isScheduling: boolean;
+  /** Applies only while the pickup is in the `timeZone` it was chosen in. */
+  pickupTime: { scheduledFor: string; timeZone: string } | null;
+  /** null selects the last booked class. */
+  vehicleClassId: string | null;
+  /** null selects the default method. */
+  paymentMethodId: string | null;
+  pickupNote: string | null;
+  flightNumber: string | null;
+}
+
+export type BookingPrefill = { trip: Trip } & Partial<
+  Pick<
+    BookingDraft,
+    'vehicleClassId' | 'isScheduling' | 'pickupNote' | 'flightNumber'
+  >
+>;
+
+const EMPTY_DRAFT: BookingDraft = {
+  step: 'home',
+  waypoints: EMPTY_WAYPOINTS,
+  isScheduling: false,
+  pickupTime: null,
+  vehicleClassId: null,
+  paymentMethodId: null,
+  pickupNote: null,
+  flightNumber: null,
+};
+
+export const useBookingDraftStore = createRiderStore(EMPTY_DRAFT);
+
+export function updateBookingDraft(changes: Partial<BookingDraft>): void {
+  useBookingDraftStore.setState(changes);
+}
+
+export function resetBookingDraft(): void {
+  updateBookingDraft(EMPTY_DRAFT);
+}
+
+/** Replaces the draft with a complete route, ready for Vehicle choice. */
+export function prefillBookingDraft({
+  trip,
+  isScheduling = false,
+  vehicleClassId = null,
+  pickupNote = null,
+  flightNumber = null,
+}: BookingPrefill): void {
+  updateBookingDraft({
+    ...EMPTY_DRAFT,
+    step: 'vehicles',
+    waypoints: listTripPlaces(trip),
+    isScheduling,
+    vehicleClassId,
+    pickupNote,
+    flightNumber,
+  });
+}
