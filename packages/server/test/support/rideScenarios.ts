@@ -40,6 +40,11 @@ async function getBody(request, expectedStatus) {
   return body;
 }
 
+/** Resolves to the error code of a refusal, and to undefined on success. */
+export async function getErrorCode(request) {
+  return (await request).body.code;
+}
+
 /**
  * The `send…` helpers return the Supertest request, for testing refusals. The
  * others require success and return the response body.
@@ -166,6 +171,12 @@ export function createRideScenarios(server) {
     return (await listNotices(rider)).map(notice => notice.kind);
   }
 
+  /** The provider's books for a ride, as `[op, amountCents]` pairs. */
+  async function listLedgerEntries(ride) {
+    const entries = await server.fakes.payments.ledger.listEntries(ride.id);
+    return entries.map(({ op, amountCents }) => [op, amountCents]);
+  }
+
   return {
     createPayingRider,
     createQuote,
@@ -177,6 +188,7 @@ export function createRideScenarios(server) {
     getRide,
     listNotices,
     listNoticeKinds,
+    listLedgerEntries,
     sendQuote,
     sendBooking,
     sendEvent,

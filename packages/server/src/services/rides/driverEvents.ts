@@ -131,6 +131,7 @@ export async function recordStopReached(
     ride,
     {
       stopsReachedAt: [...ride.stopsReachedAt, now.toISOString()],
+      tripRevision: ride.tripRevision + 1,
       driverSeenAt: now,
     },
     transaction
