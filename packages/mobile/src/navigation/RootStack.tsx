@@ -1,10 +1,16 @@
 // The app's one stack. The session phase selects which screens it contains.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { SessionPhase } from '../hooks/useSessionPhase.ts';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.tsx';
+import { EditProfileScreen } from '../screens/account/EditProfileScreen.tsx';
+import { ProfileScreen } from '../screens/account/ProfileScreen.tsx';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen.tsx';
 import { ContactEntryScreen } from '../screens/auth/ContactEntryScreen.tsx';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen.tsx';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.tsx';
+import { ChatScreen } from '../screens/support/ChatScreen.tsx';
+import { ReportScreen } from '../screens/support/ReportScreen.tsx';
+import { SupportScreen } from '../screens/support/SupportScreen.tsx';
 import { useReduceMotion } from '../theme/useReduceMotion.ts';
 import { HomeRoute } from './HomeRoute.tsx';
 import type { RouteParams } from './routes.ts';
@@ -29,6 +35,12 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
       {phase === 'signedIn' && (
         <Stack.Group>
           <Stack.Screen name="Home" component={HomeRoute} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Support" component={SupportScreen} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
         </Stack.Group>
       )}
       <Stack.Screen name="ContactEntry" component={ContactEntryScreen} />

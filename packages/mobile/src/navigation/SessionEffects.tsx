@@ -2,8 +2,15 @@
 import { useEffect } from 'react';
 import { usePorts } from '../context/PortsContext.ts';
 import { startProfileSync } from '../services/account.ts';
+import { startMessageBanners } from '../services/notifications/messageBanners.ts';
+import { startNoticeBanners } from '../services/notifications/noticeBanners.ts';
+import { startPushRegistration } from '../services/notifications/pushRegistration.ts';
 import { startRiderSocket } from '../services/riderSocket.ts';
+import { startRideSync } from '../services/rideSync.ts';
+import { startChatDelivery } from '../services/support/chatDelivery.ts';
+import { startSupportSync } from '../services/support/supportQueries.ts';
 import { useSessionStore } from '../stores/sessionStore.ts';
+import { openMessageTarget, openNoticeTarget } from './notificationTargets.ts';
 
 export function SessionEffects() {
   const ports = usePorts();
@@ -14,6 +21,12 @@ export function SessionEffects() {
     [ports, token]
   );
   useEffect(() => startProfileSync(), []);
+  useEffect(() => startRideSync(), []);
+  useEffect(() => startSupportSync(), []);
+  useEffect(() => startChatDelivery(), []);
+  useEffect(() => startNoticeBanners(openNoticeTarget), []);
+  useEffect(() => startMessageBanners(ports.push, openMessageTarget), [ports]);
+  useEffect(() => startPushRegistration(ports), [ports]);
 
   return null;
 }

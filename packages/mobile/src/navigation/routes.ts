@@ -1,7 +1,8 @@
 // The routes of the stack and their parameters.
-import type { Ticket } from '@evenfare/shared/contract/support';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ChatTarget } from '../hooks/useChatThread.ts';
 import type { VerificationPurpose } from '../hooks/useContactVerification.ts';
+import type { ReportTarget } from '../hooks/useReportForm.ts';
 
 export type RouteParams = {
   Welcome: undefined;
@@ -31,9 +32,8 @@ export type RouteParams = {
   EditProfile: undefined;
   DeleteAccount: undefined;
   Support: undefined;
-  /** `threadId` identifies a conversation that has not reached the server yet. */
-  Chat: { ticketId?: string; threadId?: string; rideId?: string } | undefined;
-  Report: { kind: Exclude<Ticket['kind'], 'chat'>; rideId?: string };
+  Chat: ChatTarget | undefined;
+  Report: ReportTarget;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> =

@@ -52,3 +52,19 @@ export function formatDecimalAmount(
     getCurrencyExponent(currency)
   );
 }
+
+/** "$17.34", or "$12.34 and CA$5.00" for amounts in several currencies. */
+export function formatMoneyTotal(
+  amounts: readonly { amountCents: number; currency: string }[]
+): string {
+  const totalsByCurrency = new Map<string, number>();
+  for (const { amountCents, currency } of amounts) {
+    totalsByCurrency.set(
+      currency,
+      (totalsByCurrency.get(currency) ?? 0) + amountCents
+    );
+  }
+  return Array.from(totalsByCurrency, ([currency, totalCents]) =>
+    formatMoney(totalCents, currency)
+  ).join(' and ');
+}

@@ -1,0 +1,52 @@
+// Shows a banner for each push message and support reply. Push and the socket
+// carry the same id, so whichever arrives second is ignored.
+import { combineCleanups } from '../../helpers/combineCleanups.ts';
+import type { PushMessage, PushService } from '../../ports/push.ts';
+import { showBanner } from '../../stores/bannerStore.ts';
+import {
+  recordNotificationShown,
+  useNotificationStore,
+  wasNotificationShown,
+} from '../../stores/notificationStore.ts';
+import { isAppInBackground } from '../appState.ts';
+import { addFrameListener } from '../riderSocket.ts';
+
+export function startMessageBanners(
+  push: PushService | undefined,
+  onOpen: (message: PushMessage) => void
+): () => void {
+  function handleMessage(message: PushMessage) {
+    const { id, title, text, ticketId } = message;
+    if (isAppInBackground() || wasNotificationShown(id)) return;
+    if (
+      ticketId &&
+      ticketId === useNotificationStore.getState().visibleTicketId
+    ) {
+      recordNotificationShown(id);
+      return;
+    }
+    showBanner({
+      id,
+      title,
+      detail: text,
+      onShow: () => recordNotificationShown(id),
+      onPress: () => onOpen(message),
+    });
+  }
+
+  const removePushListener = push?.onMessage(handleMessage);
+  return combineCleanups(
+    () => removePushListener?.(),
+    addFrameListener('message', ({ message: { id, from, body, ticketId } }) => {
+      if (from === 'agent') {
+        handleMessage({
+          id,
+          title: 'Evenfare Support',
+          text: body,
+          rideId: null,
+          ticketId,
+        });
+      }
+    })
+  );
+}
