@@ -1,39 +1,33 @@
 import { ApiError } from '@evenfare/shared/contract/errors';
-import type { RideRow } from '../../db/models/rides/ride.ts';
-import { lockUser } from '../accounts/lockUser.ts';
+import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { getPaymentMethod } from '../paymentMethods/getPaymentMethod.ts';
-import { lockRide } from '../rides/lockRide.ts';
+import { changeOwnRide } from '../rides/changeOwnRide.ts';
+import type { OwnRideKey } from '../rides/findRides.ts';
+import { settleAndReloadRide } from '../rides/settleAndReloadRide.ts';
 import { scheduleRetry } from './scheduleRetry.ts';
-import { settleRidesInRequest } from './settleRide.ts';
 
-/** Retries a ride's debt or failed hold. Without either, it changes nothing. */
+/** Retries a ride's debt or failed hold. Without either, it charges nothing. */
 export async function payRide(
   context: ServiceContext,
-  userId: string,
-  rideId: string,
+  key: OwnRideKey,
   paymentMethodId: string
-): Promise<RideRow> {
-  const { db } = context;
-  const ride = await db.sequelize.transaction(async transaction => {
-    await lockUser(context, userId, transaction);
-    const lockedRide = await lockRide(
-      context,
-      { id: rideId, userId },
-      transaction
-    );
-    await getPaymentMethod(context, userId, paymentMethodId, transaction);
+): Promise<RideAttributes> {
+  await changeOwnRide(context, key, async (lockedRide, transaction) => {
+    await getPaymentMethod(context, key.userId, paymentMethodId, transaction);
     await scheduleRetry(context, lockedRide, paymentMethodId, transaction);
-    return lockedRide;
   });
-  await settleRidesInRequest(context, [rideId]);
+  const ride = await settleAndReloadRide(context, key);
 
-  const payment = await db.Payment.findOne({ where: { rideId } });
-  if (payment?.status === 'failed' || payment?.isHoldFailed) {
+  const payment = await context.db.Payment.findOne({
+    where: { rideId: key.id },
+    rejectOnEmpty: true,
+  });
+  if (payment.status === 'failed' || payment.isHoldFailed) {
     throw new ApiError(
       'payment_declined',
       'That payment method was declined. Please try another.'
     );
   }
-  return ride.reload();
+  return ride;
 }

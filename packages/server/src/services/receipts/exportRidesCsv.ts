@@ -1,0 +1,137 @@
+// Exports a rider's completed trips and cancellation fees for an expense claim.
+import { CHARGE_STATUS_LABELS } from '@evenfare/shared/format/charges';
+import { formatIsoDate } from '@evenfare/shared/format/dates';
+import { RIDE_STATUS_LABELS } from '@evenfare/shared/format/labels';
+import { formatDecimalAmount } from '@evenfare/shared/format/money';
+import { formatClockTime } from '@evenfare/shared/format/time';
+import type { RidePaymentState } from '@evenfare/shared/contract/payments';
+import {
+  getTripInstant,
+  summarizeRideCharges,
+} from '@evenfare/shared/rules/rideCharges';
+import { stringify } from 'csv-stringify/sync';
+import { col, fn, Op, where } from 'sequelize';
+import type { RideAttributes } from '../../db/models/rides/ride.ts';
+import { getUtcOffsetMin } from '../areas/utcOffsets.ts';
+import type { ServiceContext } from '../context.ts';
+import { createInvalidFieldError } from '../errors.ts';
+import { loadRidePaymentStates } from '../payments/loadRidePaymentStates.ts';
+import { buildReceiptNumber } from './receiptNumber.ts';
+
+const DAY_S = 86_400;
+
+const COLUMNS = [
+  'Date',
+  'Time',
+  'Pickup',
+  'Stops',
+  'Destination',
+  'Memo',
+  'Currency',
+  'Total',
+  'Status',
+  'Payment',
+  'Receipt number',
+] as const;
+
+interface DateRange {
+  from: string;
+  to: string;
+}
+
+function getLocalStart(ride: RideAttributes) {
+  const instant = getTripInstant(ride);
+  const utcOffsetMin = getUtcOffsetMin(ride.timeZone, instant);
+  return {
+    date: formatIsoDate(instant.getTime(), utcOffsetMin),
+    time: formatClockTime(instant.getTime(), utcOffsetMin),
+  };
+}
+
+/** Includes a day's margin on each side, which covers every UTC offset. */
+function findRidesNear(
+  { db }: ServiceContext,
+  userId: string,
+  { from, to }: DateRange
+): Promise<RideAttributes[]> {
+  const tripInstant = fn(
+    'coalesce',
+    col('started_at'),
+    col('scheduled_for'),
+    col('created_at')
+  );
+  const epochRange = [
+    Date.parse(from) / 1000 - DAY_S,
+    Date.parse(to) / 1000 + 2 * DAY_S,
+  ];
+  return db.Ride.findAll({
+    attributes: { exclude: ['routePolyline', 'driver', 'rates', 'fareLines'] },
+    where: {
+      userId,
+      [Op.or]: [{ status: 'completed' }, { finalFareCents: { [Op.gt]: 0 } }],
+      [Op.and]: where(fn('date_part', 'epoch', tripInstant), {
+        [Op.between]: epochRange,
+      }),
+    },
+    order: [tripInstant, 'sequence'],
+    raw: true,
+  });
+}
+
+function buildRecord(
+  ride: RideAttributes,
+  paymentState: RidePaymentState
+): Record<(typeof COLUMNS)[number], string> {
+  const { date, time } = getLocalStart(ride);
+  const charges = summarizeRideCharges({
+    ...paymentState,
+    finalFareCents: ride.finalFareCents,
+  });
+  return {
+    Date: date,
+    Time: time,
+    Pickup: ride.pickup.label,
+    Stops: ride.stops.map(stop => stop.label).join(' → '),
+    Destination: ride.destination.label,
+    Memo: ride.memo ?? '',
+    Currency: ride.currency,
+    Total: formatDecimalAmount(charges.totalCents, ride.currency),
+    Status: RIDE_STATUS_LABELS[ride.status],
+    Payment: CHARGE_STATUS_LABELS[charges.status],
+    'Receipt number': paymentState.hasReceipt
+      ? buildReceiptNumber(ride.id, date)
+      : '',
+  };
+}
+
+/** `from` and `to` are inclusive dates in each pickup's zone. */
+export async function exportRidesCsv(
+  context: ServiceContext,
+  userId: string,
+  { from = '0000-01-01', to = '9999-12-31' }: Partial<DateRange>
+): Promise<string> {
+  if (from > to) {
+    throw createInvalidFieldError(
+      'to',
+      'The end date is before the start date.'
+    );
+  }
+  const rides = await findRidesNear(context, userId, { from, to });
+  const paymentStates = await loadRidePaymentStates(context, rides);
+  const records = rides
+    .flatMap(ride => {
+      const paymentState = paymentStates.get(ride.id);
+      return paymentState ? [buildRecord(ride, paymentState)] : [];
+    })
+    .filter(record => record.Date >= from && record.Date <= to);
+
+  return stringify(records, {
+    columns: COLUMNS,
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    // Spreadsheets also split on these, depending on their locale.
+    quoted_match: /[\r\n\t;]/,
+  });
+}
