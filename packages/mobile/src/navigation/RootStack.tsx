@@ -8,6 +8,7 @@ import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen.tsx';
 import { ContactEntryScreen } from '../screens/auth/ContactEntryScreen.tsx';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen.tsx';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.tsx';
+import { PaymentMethodsScreen } from '../screens/payments/PaymentMethodsScreen.tsx';
 import { ChatScreen } from '../screens/support/ChatScreen.tsx';
 import { ReportScreen } from '../screens/support/ReportScreen.tsx';
 import { SupportScreen } from '../screens/support/SupportScreen.tsx';
@@ -38,6 +39,10 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen
+            name="PaymentMethods"
+            component={PaymentMethodsScreen}
+          />
           <Stack.Screen name="Support" component={SupportScreen} />
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />

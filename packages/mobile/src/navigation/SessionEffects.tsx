@@ -5,6 +5,7 @@ import { startProfileSync } from '../services/account.ts';
 import { startMessageBanners } from '../services/notifications/messageBanners.ts';
 import { startNoticeBanners } from '../services/notifications/noticeBanners.ts';
 import { startPushRegistration } from '../services/notifications/pushRegistration.ts';
+import { startPaymentMethodSync } from '../services/paymentMethods.ts';
 import { startRiderSocket } from '../services/riderSocket.ts';
 import { startRideSync } from '../services/rideSync.ts';
 import { startChatDelivery } from '../services/support/chatDelivery.ts';
@@ -22,6 +23,7 @@ export function SessionEffects() {
   );
   useEffect(() => startProfileSync(), []);
   useEffect(() => startRideSync(), []);
+  useEffect(() => startPaymentMethodSync(ports.secureForm), [ports]);
   useEffect(() => startSupportSync(), []);
   useEffect(() => startChatDelivery(), []);
   useEffect(() => startNoticeBanners(openNoticeTarget), []);
