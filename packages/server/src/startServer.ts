@@ -7,6 +7,7 @@ import { buildExpressApp } from './app.ts';
 import { ChangeFeed } from './db/changeFeed.ts';
 import { openDatabase } from './db/database.ts';
 import { startJobScheduler } from './jobs/scheduler.ts';
+import { attachSocketServer } from './realtime/socketServer.ts';
 import type { ServiceContext } from './services/context.ts';
 
 const QUERY_TIMEOUT_MS = 5000;
@@ -51,6 +52,7 @@ export async function startServer({
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     app
   );
+  const closeSockets = attachSocketServer(context, httpServer);
   httpServer.listen(settings.port, settings.host, CONNECTION_BACKLOG);
   await once(httpServer, 'listening');
   const stopJobs = shouldScheduleJobs ? startJobScheduler(context) : null;
@@ -64,7 +66,11 @@ export async function startServer({
         () => httpServer.closeIdleConnections(),
         50
       );
-      await Promise.all([once(httpServer.close(), 'close'), stopJobs?.()]);
+      await Promise.all([
+        once(httpServer.close(), 'close'),
+        closeSockets(),
+        stopJobs?.(),
+      ]);
       clearInterval(idleConnectionTimer);
       changeFeed.stop();
       await db.sequelize.close();

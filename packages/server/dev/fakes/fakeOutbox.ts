@@ -1,5 +1,6 @@
 // Mail, SMS and push senders that record each message instead of sending it.
 import type pg from 'pg';
+import type { PushMessage } from '../../src/ports/messaging.ts';
 import type { Providers } from '../../src/ports/providers.ts';
 import { createFakeTables } from './fakeStore.ts';
 
@@ -8,13 +9,14 @@ export interface OutboxEntry {
   /** The normalised contact, or the device token of a push message. */
   to: string;
   text: string;
+  push?: PushMessage | null;
 }
 
 export async function createFakeOutbox(store: pg.Pool) {
   await createFakeTables(
     store,
     `CREATE TABLE IF NOT EXISTS fakes.outbox (
-       id serial PRIMARY KEY, channel text, recipient text, text text
+       id serial PRIMARY KEY, channel text, recipient text, text text, push jsonb
      );
      CREATE INDEX IF NOT EXISTS outbox_recipient ON fakes.outbox (recipient)`
   );
@@ -23,17 +25,18 @@ export async function createFakeOutbox(store: pg.Pool) {
     channel,
     to,
     text,
+    push,
   }: OutboxEntry): Promise<void> {
     await store.query(
-      'INSERT INTO fakes.outbox (channel, recipient, text) VALUES ($1, $2, $3)',
-      [channel, to, text]
+      'INSERT INTO fakes.outbox (channel, recipient, text, push) VALUES ($1, $2, $3, $4)',
+      [channel, to, text, push]
     );
   }
 
   /** Returns the latest 200 entries, newest first. */
   async function listEntries(recipient?: string): Promise<OutboxEntry[]> {
     const { rows } = await store.query<OutboxEntry>(
-      `SELECT channel, recipient AS "to", text FROM fakes.outbox
+      `SELECT channel, recipient AS "to", text, push FROM fakes.outbox
        WHERE $1::text IS NULL OR recipient = $1 ORDER BY id DESC LIMIT 200`,
       [recipient]
     );
@@ -48,8 +51,13 @@ export async function createFakeOutbox(store: pg.Pool) {
       sendSms: ({ to, text }) => recordEntry({ channel: 'sms', to, text }),
     },
     push: {
-      sendPush: (device, { text }) =>
-        recordEntry({ channel: 'push', to: device.token, text }),
+      sendPush: (device, push) =>
+        recordEntry({
+          channel: 'push',
+          to: device.token,
+          text: push.text,
+          push,
+        }),
     },
   };
   return { senders, listEntries };

@@ -29,3 +29,7 @@ export function createUnavailableError(): ApiError {
     'Evenfare is briefly unavailable. Please try again.'
   );
 }
+
+export function createSessionEndedError(): ApiError {
+  return new ApiError('unauthenticated', 'Please sign in again.');
+}

@@ -1,9 +1,9 @@
 // Session tokens: 256 random bits, stored hashed, valid 30 days from last use.
 import { hash, randomBytes } from 'node:crypto';
-import { ApiError } from '@evenfare/shared/contract/errors';
 import type { Transaction, WhereOptions } from 'sequelize';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
+import { createSessionEndedError } from '../errors.ts';
 
 export const SESSION_LIFETIME_MS = 30 * 24 * 3600_000;
 
@@ -41,7 +41,7 @@ export async function authenticateRider(
     ? now.getTime() - session.lastUsedAt.getTime()
     : Infinity;
   if (!session || idleMs > SESSION_LIFETIME_MS) {
-    throw new ApiError('unauthenticated', 'Please sign in again.');
+    throw createSessionEndedError();
   }
   if (idleMs > LAST_USED_RESOLUTION_MS) {
     await db.Session.update({ lastUsedAt: now }, { where: { id: session.id } });

@@ -1,0 +1,64 @@
+// Accepts driver positions from operations.
+import type { LocationReport } from '@evenfare/shared/contract/tracking';
+import { classifyArrivalEstimate } from '@evenfare/shared/rules/lateness';
+import pMap from 'p-map';
+import { acceptedLocationCounter } from '../../metrics.ts';
+import type { ServiceContext } from '../context.ts';
+import { createBatcher } from '../createBatcher.ts';
+import { recordArrivalEstimate } from '../rides/recordArrivalEstimate.ts';
+import { storeLocations } from './storeLocations.ts';
+
+// A position from the future would make every real one look stale.
+const MAX_CLOCK_SKEW_MS = 120_000;
+const MAX_BATCH_SIZE = 2000;
+const ESTIMATE_CONCURRENCY = 3;
+
+function createLocationBatcher({ db }: ServiceContext) {
+  return createBatcher(
+    (reports: LocationReport[]) => storeLocations(db, reports),
+    MAX_BATCH_SIZE
+  );
+}
+
+const batchersByContext = new WeakMap<
+  ServiceContext,
+  ReturnType<typeof createLocationBatcher>
+>();
+
+export async function reportLocations(
+  context: ServiceContext,
+  reports: LocationReport[]
+): Promise<{ acceptedCount: number }> {
+  const storeBatched =
+    batchersByContext.get(context) ?? createLocationBatcher(context);
+  batchersByContext.set(context, storeBatched);
+
+  const latestAllowedMs = context.clock.now().getTime() + MAX_CLOCK_SKEW_MS;
+  const timingByReport = await storeBatched(
+    reports.filter(report => Date.parse(report.at) <= latestAllowedMs)
+  );
+
+  const significantReports = reports.filter(report => {
+    const timing = timingByReport.get(report);
+    return timing && classifyArrivalEstimate(timing, report) !== null;
+  });
+  // Sequential within a ride: its first estimate is the one that was promised.
+  const rideIds = new Set(significantReports.map(report => report.rideId));
+  await pMap(
+    rideIds,
+    async rideId => {
+      for (const report of significantReports.filter(
+        report => report.rideId === rideId
+      )) {
+        await recordArrivalEstimate(context, report);
+      }
+    },
+    { concurrency: ESTIMATE_CONCURRENCY }
+  );
+
+  const acceptedCount = reports.filter(report =>
+    timingByReport.has(report)
+  ).length;
+  acceptedLocationCounter.inc(acceptedCount);
+  return { acceptedCount };
+}
