@@ -3,6 +3,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { buildFollowerPage } from '../../dev/buildFollowerPage.ts';
 import { dropDatabase, getDatabaseName } from '../../src/db/createDatabase.ts';
 import { openDatabase } from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
@@ -18,6 +19,7 @@ export default async function createTemplateDatabase(project) {
   const db = openDatabase(databaseUrl);
   await seedTestCity({ db, settings: { databaseUrl, dataDirectory } });
   await db.sequelize.close();
+  await buildFollowerPage();
 
   project.provide('templateDatabaseName', getDatabaseName(databaseUrl));
   project.provide('templateDataDirectory', dataDirectory);

@@ -83,6 +83,12 @@ export function describeArrival(trip: TrackedTrip): ArrivalText | null {
   }
 }
 
+export interface TripViewer {
+  /** The server's time. */
+  nowMs: number;
+  isOffline: boolean;
+}
+
 export interface StillCarExplanation {
   text: string;
   /** `true` if the position and the estimate may be out of date. */
@@ -92,7 +98,7 @@ export interface StillCarExplanation {
 /** Why the car's marker is missing or not moving, if there is a known cause. */
 export function explainStillCar(
   trip: TrackedTrip,
-  { nowMs, isOffline }: { nowMs: number; isOffline: boolean }
+  { nowMs, isOffline }: TripViewer
 ): StillCarExplanation | null {
   const { location, legs, reachedStopCount } = trip;
   if (!location) {
@@ -131,4 +137,10 @@ export function formatScheduledPickup(
 ): string {
   const clockTime = formatClockTime(scheduledFor, utcOffsetMin);
   return `Pickup at ${clockTime}, ${formatRelativeTime(scheduledFor, nowMs)}`;
+}
+
+/** The first code point, so a surrogate pair is not split. */
+export function formatInitial(name: string): string {
+  const [initial = ''] = name;
+  return initial.toUpperCase();
 }

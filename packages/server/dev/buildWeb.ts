@@ -1,0 +1,4 @@
+// The entry of `npm run build:web`.
+import { buildFollowerPage } from './buildFollowerPage.ts';
+
+await buildFollowerPage();

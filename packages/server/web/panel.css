@@ -1,0 +1,139 @@
+/* The content of the arrival panel. */
+#headline {
+  font-size: 1.125rem;
+  font-weight: 600;
+  letter-spacing: -0.01em;
+}
+
+strong {
+  font-weight: 600;
+}
+
+.accent {
+  color: var(--accent);
+}
+
+.positive {
+  color: var(--positive);
+}
+
+.progress {
+  display: flex;
+  flex-wrap: wrap;
+  margin-top: 4px;
+}
+
+#arrival {
+  flex: 1 1 9rem;
+  font-variant-numeric: tabular-nums;
+}
+
+.countdown {
+  font-size: 2.6875rem;
+  font-weight: 500;
+  line-height: 1.12;
+  letter-spacing: -0.025em;
+}
+
+#track {
+  position: relative;
+  margin: 0 -20px 0 auto;
+
+  svg {
+    display: block;
+  }
+
+  path {
+    fill: none;
+    stroke: var(--rule);
+  }
+
+  circle {
+    fill: var(--canvas);
+    stroke: var(--outline);
+  }
+
+  text {
+    fill: var(--ink);
+    font-size: 14px;
+    dominant-baseline: central;
+  }
+
+  .traveled {
+    stroke: var(--accent);
+    stroke-dasharray: var(--traveled) var(--length);
+  }
+
+  .reached circle {
+    fill: var(--accent);
+    stroke: var(--accent);
+  }
+
+  .reached text {
+    fill: var(--muted);
+  }
+
+  .car {
+    position: absolute;
+    top: 0;
+    left: 0;
+    offset-distance: var(--traveled);
+    offset-rotate: auto 90deg;
+  }
+
+  @media (prefers-reduced-motion: no-preference) {
+    .traveled,
+    .car {
+      transition:
+        stroke-dasharray 500ms,
+        offset-distance 500ms;
+    }
+  }
+}
+
+.note {
+  margin-top: 12px;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: var(--inset);
+  font-size: 0.875rem;
+
+  &.stale {
+    background: var(--cautionWash);
+    color: var(--caution);
+  }
+}
+
+.driver {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+  margin-top: 12px;
+  padding: 12px;
+  border: 1px solid var(--rule);
+  border-radius: 10px;
+
+  div {
+    flex: 1 1 4.5rem;
+  }
+}
+
+.avatar {
+  display: grid;
+  place-content: center;
+  width: 44px;
+  height: 44px;
+  border-radius: 50%;
+  background: var(--inset);
+  font-size: 18px;
+  font-weight: 600;
+}
+
+.plate {
+  padding: 4px 8px;
+  border: 1.5px solid var(--ink);
+  border-radius: 6px;
+  font-weight: 600;
+  letter-spacing: 0.5px;
+}
