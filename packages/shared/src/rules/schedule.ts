@@ -16,6 +16,8 @@ const SCHEDULED_FREE_WAIT_S = 15 * 60;
 /** Matching starts this long before a scheduled pickup. */
 export const MATCHING_LEAD_S = 20 * 60;
 export const MATCHING_TIMEOUT_S = 5 * 60;
+/** A rider with no driver is warned this long before a scheduled pickup. */
+export const NO_DRIVER_WARNING_LEAD_S = 10 * 60;
 
 /** Both ends are inclusive. */
 export function getScheduleWindow(now: Instant) {

@@ -1,12 +1,14 @@
 // Derives a ride's pending deadlines from its columns.
 import { addSeconds } from '@evenfare/shared/rules/instant';
 import { getOnTimeLimit } from '@evenfare/shared/rules/lateness';
-import { MATCHING_LEAD_S } from '@evenfare/shared/rules/schedule';
+import {
+  MATCHING_LEAD_S,
+  NO_DRIVER_WARNING_LEAD_S,
+} from '@evenfare/shared/rules/schedule';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 
 const AUTHORIZATION_TIMEOUT_S = 5 * 60;
 const REMINDER_LEAD_S = 75 * 60;
-const NO_DRIVER_WARNING_LEAD_S = 10 * 60;
 const DRIVER_SILENCE_TIMEOUT_S = 3 * 3600;
 
 export type DeadlineKind =
