@@ -1,5 +1,4 @@
-/** A wall-clock time with no zone, as `YYYY-MM-DDTHH:mm`. */
-export type WallClockTime = string;
+import type { WallClockTime } from '@evenfare/shared/rules/localTime';
 
 /** An inline row of two fields that open the system's date and time pickers. */
 export interface DateTimePickerProps {

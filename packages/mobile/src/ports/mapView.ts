@@ -1,16 +1,13 @@
 // The map view, described in ride terms and independent of any map library.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import type { PinSymbol } from '@evenfare/shared/design/mapMarkers';
+import type { CarPose } from '@evenfare/shared/geo/glide';
 
-export type MapPin = Coordinate & {
-  /** The place name, read by screen readers. */
-  label?: string;
-} & ({ kind: 'pickup' | 'destination' } | { kind: 'stop'; stopNumber: number });
+export type MapPin = Coordinate & PinSymbol & { label?: string };
 
-export interface MapCar extends Coordinate {
+export interface MapCar extends CarPose {
   /** A car that keeps its `id` glides to each new position. */
   id: string;
-  /** Degrees clockwise from north. */
-  heading: number;
 }
 
 /** The edges of the map that other views cover, in points. */

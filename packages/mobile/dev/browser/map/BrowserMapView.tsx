@@ -48,7 +48,7 @@ export function BrowserMapView(props: MapViewProps) {
   const { scheme, pins, cars, riderPosition } = props;
   const { map, attachMap } = useMapLibre(props);
   const [height, setHeight] = useState(0);
-  const { padding } = useMapCamera(props, {
+  const padding = useMapCamera(props, {
     isReady: map !== null,
     height,
     moveCamera: move => map && moveCamera(map, move),

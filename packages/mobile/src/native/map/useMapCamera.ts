@@ -28,7 +28,7 @@ const MIN_FIT_DIAGONAL_M = 150;
 const MIN_UNCOVERED_HEIGHT = 2 * FIT_MARGIN + 40;
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-export type CameraTarget =
+type CameraTarget =
   | { kind: 'center'; center: Coordinate; zoomLevel: number }
   | { kind: 'bounds'; southWest: Coordinate; northEast: Coordinate };
 
@@ -72,7 +72,8 @@ interface MapState {
   moveCamera: (move: CameraMove) => void;
 }
 
-export function useMapCamera(props: MapViewProps, map: MapState) {
+/** Returns the padding in effect, which is reduced on a short map. */
+export function useMapCamera(props: MapViewProps, map: MapState): MapPadding {
   const { camera, isInteractive = true, reduceMotion = false } = props;
   const target = camera && resolveCameraTarget(camera);
   const padding = clampPadding(props.padding ?? NO_PADDING, map.height);
@@ -92,5 +93,5 @@ export function useMapCamera(props: MapViewProps, map: MapState) {
     if (canMove) applyTarget();
   }, [canMove, moveKey]);
 
-  return { target, padding };
+  return padding;
 }
