@@ -1,3 +1,18 @@
-import type { Route } from './defineRoute.ts';
+// Place search and reverse geocoding.
+import { placeEndpoints } from '@evenfare/shared/contract/places';
+import { reverseGeocode } from '../services/search/reverseGeocode.ts';
+import { searchPlaces } from '../services/search/searchPlaces.ts';
+import { defineRoute } from './defineRoute.ts';
 
-export const placeRoutes: Route[] = [];
+export const placeRoutes = [
+  defineRoute(placeEndpoints.searchPlaces, async (context, { query }) => {
+    const { q, lat, lon } = query;
+    const position =
+      lat === undefined || lon === undefined ? null : { lat, lon };
+    return { items: await searchPlaces(context, q, position) };
+  }),
+
+  defineRoute(placeEndpoints.reverseGeocode, (context, { query }) =>
+    reverseGeocode(context, query)
+  ),
+];

@@ -4,6 +4,7 @@ import { updateCatalog } from '../areas/catalog.ts';
 import type { StorageContext } from '../context.ts';
 import { buildRoutingArchive } from '../routing/buildRoutingArchive.ts';
 import { getRouter } from '../routing/router.ts';
+import { buildSearchIndex } from '../search/indexing/buildSearchIndex.ts';
 import { buildMapTiles } from '../tiles/buildMapTiles.ts';
 import { readCityFile } from './cityFile.ts';
 import { DATASET_FORMAT_VERSION, getDatasetPaths } from './datasetFiles.ts';
@@ -71,6 +72,13 @@ export async function importCity(
       onProgress?.('mapTiles', 0);
       const tileCount = await buildMapTiles(mapData, paths.mapTileDirectory);
 
+      onProgress?.('search', 0);
+      const searchCounts = await buildSearchIndex(
+        context,
+        { datasetId, cityFile, mapData },
+        transaction
+      );
+
       const { lat, lon } = trialRoute.origin;
       return {
         ...(await saveArea(
@@ -78,7 +86,7 @@ export async function importCity(
           { ...areaFields, datasetId, center: { lat, lon } },
           transaction
         )),
-        counts: { 'map tiles': tileCount },
+        counts: { ...searchCounts, 'map tiles': tileCount },
         trialRoute,
       };
     });

@@ -1,5 +1,6 @@
 // The records that an import stores for search.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import { parseRoutePolyline } from '@evenfare/shared/geo/routePolyline';
 import type { Category } from './categories.ts';
 import type { HouseNumber } from './text/houseNumber.ts';
 
@@ -28,4 +29,8 @@ export interface SearchEntry extends Coordinate {
 
 export interface SearchAddress extends Coordinate, HouseNumber {
   streetId: number;
+}
+
+export function decodeLines({ polylines }: SearchEntry): Coordinate[][] {
+  return polylines.map(polyline => parseRoutePolyline(polyline));
 }

@@ -1,7 +1,7 @@
 // Reads the house numbers of a map, and the regions that its addresses name.
 import type { MapData } from '../../cities/mapData.ts';
 import type { SearchAddress } from '../searchEntry.ts';
-import { parseHouseNumberTag } from '../text/houseNumber.ts';
+import { parseHouseNumbers } from '../text/houseNumber.ts';
 import type { Street } from './collectStreets.ts';
 import type { IndexingContext } from './indexingContext.ts';
 import { iterateFeatures, type MapFeature } from './mapFeatures.ts';
@@ -46,7 +46,7 @@ export function collectAddresses({
     const { lat, lon } = curbLocator.findReachablePoint(center);
     const addresses =
       'addr:street' in tags ? taggedAddresses : inferredAddresses;
-    for (const { number, suffix } of parseHouseNumberTag(
+    for (const { number, suffix } of parseHouseNumbers(
       tags['addr:housenumber'] ?? '',
       cityFile.country
     )) {

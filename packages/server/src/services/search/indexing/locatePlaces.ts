@@ -4,10 +4,7 @@ import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { findMinimum } from '../collections.ts';
 import { isInsideOutline, projectOntoLines } from '../geometry.ts';
 import { SpatialIndex } from '../spatialIndex.ts';
-import {
-  formatStreetAddress,
-  parseHouseNumberTag,
-} from '../text/houseNumber.ts';
+import { formatStreetAddress, parseHouseNumbers } from '../text/houseNumber.ts';
 import type { NamedPlace } from './collectPlaces.ts';
 import type { IndexingContext } from './indexingContext.ts';
 import { cleanName } from './readNames.ts';
@@ -88,7 +85,7 @@ function describeAddress(
     return (
       context.streetDirectory.listNearbyStreets(arrivalPoint)[0]?.label ?? null
     );
-  const [houseNumber] = parseHouseNumberTag(
+  const [houseNumber] = parseHouseNumbers(
     place.tags['addr:housenumber'] ?? '',
     country
   );

@@ -3,7 +3,7 @@ import { foldText } from './splitWords.ts';
 
 export interface HouseNumber {
   number: number;
-  /** Lowercase, such as "b", "bis" or "1/2". Empty for a plain number. */
+  /** Lowercase, such as "b", "bis", "1/2" or "-12". Empty for a plain number. */
   suffix: string;
 }
 
@@ -12,42 +12,40 @@ const NUMBER_FIRST_COUNTRIES = new Set(
     ' '
   )
 );
+/** Here "402-855" and "402/855" mean unit 402 at number 855. */
+const UNIT_FIRST_COUNTRIES = new Set(['AU', 'CA', 'NZ']);
 const MAX_RANGE_SPAN = 40;
-const HOUSE_NUMBER = /^(\d{1,6}) ?(\p{L}|bis|ter|quater|(?<= )\d\/\d)?$/u;
-const HOUSE_NUMBER_IN_TEXT =
-  /\d+(?: \d\/\d\b| ?(?:bis|ter|quater|\p{L})(?![\p{L}\d]))?/gu;
+const NUMBER_PAIR = /^(\d{1,6}) ?([-/]) ?(\d{1,6})$/;
+const HOUSE_NUMBER =
+  /(?<!\d)(\d{1,6})(?!\d)(?: ?(\d\/\d|bis|ter|quater|\p{L})(?![\p{L}\d]))?/gu;
 
-/** `text` must be folded. */
-export function parseHouseNumber(text: string): HouseNumber | null {
-  const match = HOUSE_NUMBER.exec(text);
-  return match && { number: Number(match[1]), suffix: match[2] ?? '' };
-}
-
-function parseTagValue(value: string, country: string): HouseNumber[] {
-  const numbers = (value.match(HOUSE_NUMBER_IN_TEXT) ?? []).flatMap(
-    text => parseHouseNumber(text) ?? []
+function parseValue(value: string, country: string): HouseNumber[] {
+  const houseNumbers = [...value.matchAll(HOUSE_NUMBER)].map(
+    ([, digits, suffix = '']) => ({ number: Number(digits), suffix })
   );
-  const [first, second] = numbers;
-  if (!first || !second) return numbers;
-
-  const span = second.number - first.number;
-  const isRange =
-    /^\d+ ?[-/] ?\d+$/.test(value) && span > 0 && span <= MAX_RANGE_SPAN;
-  if (isRange) return numbers;
-  // The other number is a unit: "#101-1401" in Canada, "14/3" in Austria.
-  return NUMBER_FIRST_COUNTRIES.has(country) ? numbers.slice(-1) : [first];
+  const [, first, separator, second] = NUMBER_PAIR.exec(value) ?? [];
+  if (!separator) {
+    return NUMBER_FIRST_COUNTRIES.has(country)
+      ? houseNumbers.slice(-1)
+      : houseNumbers.slice(0, 1);
+  }
+  const span = Number(second) - Number(first);
+  const isRange = span > 0 && span <= MAX_RANGE_SPAN;
+  if (UNIT_FIRST_COUNTRIES.has(country)) {
+    return isRange ? houseNumbers.reverse() : houseNumbers.slice(-1);
+  }
+  // Elsewhere both parts identify the building: "37-12" in Queens, "14/3" in Prague.
+  return [{ number: Number(first), suffix: `${separator}${second}` }];
 }
 
-/** Parses `addr:housenumber`, which may hold a list, a range or a unit. */
-export function parseHouseNumberTag(
-  tag: string,
+/** `text` may hold a list, a range or a unit. The likeliest number comes first. */
+export function parseHouseNumbers(
+  text: string,
   country: string
 ): HouseNumber[] {
-  const plainNumber = parseHouseNumber(tag.toLowerCase());
-  if (plainNumber) return [plainNumber];
-  return foldText(tag)
-    .split(/^[\d, ]+$/.test(tag) ? ',' : ';')
-    .flatMap(value => parseTagValue(value.trim(), country));
+  return foldText(text)
+    .split(/^[\d, ]+$/.test(text) ? ',' : ';')
+    .flatMap(value => parseValue(value.trim(), country));
 }
 
 export function formatStreetAddress(
@@ -55,10 +53,10 @@ export function formatStreetAddress(
   streetName: string,
   country: string
 ): string {
-  const houseNumber =
-    suffix.length > 1
-      ? `${number} ${suffix}`
-      : `${number}${suffix.toUpperCase()}`;
+  const isSeparateWord = /^\w./.test(suffix);
+  const houseNumber = isSeparateWord
+    ? `${number} ${suffix}`
+    : `${number}${suffix.toUpperCase()}`;
   return NUMBER_FIRST_COUNTRIES.has(country)
     ? `${houseNumber} ${streetName}`
     : `${streetName} ${houseNumber}`;

@@ -49,19 +49,18 @@ export function foldText(text: string): string {
     .replaceAll('⁄', '/');
 }
 
-/** "St. Paul’s, N.E." becomes ["st", "pauls", "ne"]. */
-export function splitWords(text: string): string[] {
-  return (
-    foldText(text)
-      .replace(POSSESSIVE, 's')
-      .replace(DOTTED_INITIALS, initials => initials.replaceAll('.', ''))
-      .replace(CONJUNCTION_SYMBOL, ' & ')
-      .replace(WORD_NUMBER_BOUNDARY, ' ')
-      .replace(UNSPACED_CHARACTER, ' $& ')
-      .match(WORD) ?? []
-  );
+/** Folds `text` and puts spaces between words that were written together. */
+export function separateWords(text: string): string {
+  return foldText(text)
+    .replace(POSSESSIVE, 's')
+    .replace(DOTTED_INITIALS, initials => initials.replaceAll('.', ''))
+    .replace(CONJUNCTION_SYMBOL, ' & ')
+    .replace(WORD_NUMBER_BOUNDARY, ' ')
+    .replace(UNSPACED_CHARACTER, ' $& ')
+    .replace(/[^\S\n]+/g, ' ');
 }
 
-export function hasDigit(word: string): boolean {
-  return /\d/.test(word);
+/** "St. Paul’s, N.E." becomes ["st", "pauls", "ne"]. */
+export function splitWords(text: string): string[] {
+  return separateWords(text).match(WORD) ?? [];
 }

@@ -1,0 +1,101 @@
+// Words a found place as a result: its label, and a second line that says where it is.
+import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
+import { isInsidePolygon } from '@evenfare/shared/rules/coverage';
+import type { Category } from './categories.ts';
+import type { CityIndex } from './cityIndex.ts';
+import { deduplicateBy, groupBy } from './collections.ts';
+import { findNearbyEntries } from './findNearbyEntries.ts';
+import type { SearchEntry } from './searchEntry.ts';
+
+export interface FoundPlace {
+  city: CityIndex;
+  kind: PlaceResult['kind'];
+  label: string;
+  point: Coordinate;
+  /** The start of the second line, such as a street address. */
+  note: string | null;
+}
+
+const KINDS_BY_CATEGORY: Partial<Record<Category, PlaceResult['kind']>> = {
+  street: 'street',
+  neighborhood: 'neighborhood',
+  airport: 'airport',
+  terminal: 'airport',
+  station: 'station',
+  hotel: 'hotel',
+};
+const CROSS_STREET_RADIUS_M = 400;
+
+export function convertEntryToPlace(
+  city: CityIndex,
+  entry: SearchEntry
+): FoundPlace {
+  return {
+    city,
+    kind: KINDS_BY_CATEGORY[entry.category] ?? 'poi',
+    label: entry.label,
+    point: entry,
+    note: entry.address,
+  };
+}
+
+export function describePlace({
+  city,
+  kind,
+  label,
+  point,
+  note,
+}: FoundPlace): PlaceResult {
+  const hasLocality = kind !== 'neighborhood' && kind !== 'airport';
+  const detailParts = [
+    note,
+    hasLocality && city.localities.findLocality(point),
+    isInsidePolygon(city.area.polygon, point) && city.area.name,
+  ].filter(part => part && part !== label);
+  return {
+    label,
+    lat: point.lat,
+    lon: point.lon,
+    detail: detailParts.join(', ') || null,
+    kind,
+  };
+}
+
+function addCrossStreet(place: FoundPlace): FoundPlace {
+  const { city, label, point, note } = place;
+  const crossStreet = findNearbyEntries(
+    city,
+    point,
+    CROSS_STREET_RADIUS_M,
+    entry =>
+      entry.category === 'street' &&
+      !label.includes(entry.label) &&
+      !note?.includes(entry.label)
+  )[0]?.entry.label;
+  if (!crossStreet) return place;
+  return {
+    ...place,
+    note: note ? `${note} near ${crossStreet}` : `Near ${crossStreet}`,
+  };
+}
+
+function formatResultText({ label, detail }: PlaceResult): string {
+  return `${label}\n${detail}`;
+}
+
+/** Places that would read the same get a cross street; any that still do are merged. */
+export function describeDistinctPlaces(places: FoundPlace[]): PlaceResult[] {
+  const described = places.map(place => ({
+    place,
+    result: describePlace(place),
+  }));
+  const groupsByText = groupBy(described, ({ result }) =>
+    formatResultText(result)
+  );
+  const results = described.map(({ place, result }) =>
+    groupsByText.get(formatResultText(result))?.length === 1
+      ? result
+      : describePlace(addCrossStreet(place))
+  );
+  return deduplicateBy(results, formatResultText);
+}

@@ -1,0 +1,120 @@
+// The in-memory inverted index over the names of a city's streets and places.
+import type { Category } from '../categories.ts';
+import type { SearchEntry } from '../searchEntry.ts';
+import type { Lexicon } from '../text/lexicon.ts';
+import { COSTS } from './costs.ts';
+import { Vocabulary, type Word } from './vocabulary.ts';
+
+export interface IndexedEntry {
+  entry: SearchEntry;
+  /** The label, then the alternative names. */
+  names: Word[][];
+  categoryWords: Word[];
+  locationWords: Word[];
+}
+
+export interface NameIndex {
+  /** Indexed by entry id. */
+  entries: IndexedEntry[];
+  /** The streets have the ids below this. */
+  streetCount: number;
+  vocabulary: Vocabulary;
+}
+
+const MIN_ACRONYM_IMPORTANCE = 0.55;
+const MIN_ACRONYM_LENGTH = 3;
+
+export class NameIndexBuilder {
+  private readonly lexicon: Lexicon;
+  private readonly fillerWords: Set<string>;
+  private readonly entries: IndexedEntry[] = [];
+  private readonly wordsByText = new Map<string, Word>();
+  private readonly wordsByPhrase = new Map<string, Word[]>();
+  private readonly wordsByCategory = new Map<Category, Word[]>();
+
+  constructor(lexicon: Lexicon, fillerWords: string[]) {
+    this.lexicon = lexicon;
+    this.fillerWords = new Set(fillerWords);
+    for (const text of [...fillerWords, ...lexicon.stopWords])
+      this.internWord(text);
+  }
+
+  /** Entries must be added in id order. */
+  addEntry(entry: SearchEntry): void {
+    const { id, label, alternativeNames, category, address, localities } =
+      entry;
+    const names = [label, ...alternativeNames, ...this.listAcronyms(entry)].map(
+      name => this.internPhrase(name)
+    );
+    const categoryWords = this.internCategory(category);
+    const locationWords = [address ?? '', ...localities].flatMap(name =>
+      this.internPhrase(name)
+    );
+    for (const word of [...names.flat(), ...categoryWords])
+      word.namedEntryIds.push(id);
+    for (const word of locationWords) word.locatedEntryIds.push(id);
+    this.entries.push({ entry, names, categoryWords, locationWords });
+  }
+
+  buildIndex(): NameIndex {
+    return {
+      entries: this.entries,
+      streetCount: this.entries.filter(
+        ({ entry }) => entry.category === 'street'
+      ).length,
+      vocabulary: new Vocabulary([...this.wordsByText.values()], this.lexicon),
+    };
+  }
+
+  /** With and without stop words: "moma" and "mma" for Museum of Modern Art. */
+  private listAcronyms({ label, category, importance }: SearchEntry): string[] {
+    if (category === 'street' || importance < MIN_ACRONYM_IMPORTANCE) return [];
+    const words = this.internPhrase(label);
+    return [words, words.filter(word => !word.isStopWord)]
+      .filter(({ length }) => length >= MIN_ACRONYM_LENGTH)
+      .map(initialedWords => initialedWords.map(word => word.text[0]).join(''));
+  }
+
+  private internCategory(category: Category): Word[] {
+    const words =
+      this.wordsByCategory.get(category) ??
+      this.lexicon
+        .listCategoryWords(category)
+        .map(text => this.internWord(text));
+    this.wordsByCategory.set(category, words);
+    return words;
+  }
+
+  private internPhrase(phrase: string): Word[] {
+    const words =
+      this.wordsByPhrase.get(phrase) ??
+      this.lexicon.tokenize(phrase).map(text => this.internWord(text));
+    this.wordsByPhrase.set(phrase, words);
+    return words;
+  }
+
+  private internWord(text: string): Word {
+    const word = this.wordsByText.get(text) ?? this.createWord(text);
+    this.wordsByText.set(text, word);
+    return word;
+  }
+
+  private createWord(text: string): Word {
+    const isStopWord = this.lexicon.stopWords.has(text);
+    const isGeneric = this.lexicon.genericWords.has(text);
+    const isFiller = this.fillerWords.has(text);
+    const isCommon = isGeneric || isFiller || text.length === 1;
+    const contentWordCost = isCommon
+      ? COSTS.missingCommonWord
+      : COSTS.missingWord;
+    return {
+      text,
+      isDistinctive: !isStopWord && !isGeneric,
+      isStopWord,
+      isFiller,
+      missingCost: isStopWord ? COSTS.missingStopWord : contentWordCost,
+      namedEntryIds: [],
+      locatedEntryIds: [],
+    };
+  }
+}

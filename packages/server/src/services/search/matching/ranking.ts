@@ -1,0 +1,77 @@
+// Scores importance and nearness, and selects the best matches.
+import type { Coordinate } from '@evenfare/shared/contract/places';
+import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import type { SearchEntry } from '../searchEntry.ts';
+import { COSTS, IMPORTANCE_WEIGHT } from './costs.ts';
+
+export interface Relevance {
+  /** Higher is better. It treats a prefix of the last word like the whole word. */
+  score: number;
+  isUnfinished: boolean;
+  /** The match needs a typo, an ignored word or an unmapped house number. */
+  isGuess: boolean;
+}
+
+const RESERVED_WHOLE_MATCH_COUNT = 3;
+const MAX_GUESS_SCORE_GAP = 0.45;
+
+export function computeDistanceCost(
+  origin: Coordinate,
+  point: Coordinate
+): number {
+  return (
+    COSTS.perDistanceDoubling *
+    Math.log2(1 + computeDistanceM(origin, point) / 1000)
+  );
+}
+
+/** The part of the score that does not depend on the query text. */
+export function computePriorScore(
+  entry: SearchEntry,
+  origin: Coordinate
+): number {
+  return (
+    IMPORTANCE_WEIGHT * entry.importance - computeDistanceCost(origin, entry)
+  );
+}
+
+function computeDisplayScore({ score, isUnfinished }: Relevance): number {
+  return score - (isUnfinished ? COSTS.unfinishedWord : 0);
+}
+
+/**
+ * Returns `count` matches, plus up to three more, in display order.
+ *
+ * The `count` are chosen without regard to whole words and with guesses last.
+ * Typing another letter therefore only removes a match's competitors: "park"
+ * cannot replace Parker Street, which "par" showed, with parks. The extra
+ * three keep a fully typed name from being crowded out by longer ones.
+ */
+export function selectBest<Match extends Relevance>(
+  matches: Match[],
+  count: number
+): Match[] {
+  const selected = new Set(
+    matches
+      .toSorted(
+        (a, b) => Number(a.isGuess) - Number(b.isGuess) || b.score - a.score
+      )
+      .slice(0, count)
+  );
+  return matches
+    .toSorted((a, b) => computeDisplayScore(b) - computeDisplayScore(a))
+    .filter(
+      (match, index) =>
+        index < RESERVED_WHOLE_MATCH_COUNT || selected.has(match)
+    );
+}
+
+export function removeWeakGuesses<Match extends Relevance>(
+  matches: Match[]
+): Match[] {
+  const minScore =
+    Math.max(...matches.map(computeDisplayScore)) - MAX_GUESS_SCORE_GAP;
+  return matches.filter(
+    match => !match.isGuess || computeDisplayScore(match) >= minScore
+  );
+}

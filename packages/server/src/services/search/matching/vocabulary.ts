@@ -1,0 +1,167 @@
+// Finds the words of a city that a typed word may stand for.
+import { LRUCache } from 'lru-cache';
+import { computeEditDistances } from '../text/editDistance.ts';
+import type { Lexicon } from '../text/lexicon.ts';
+import { COSTS } from './costs.ts';
+
+export interface Word {
+  text: string;
+  /** False for stop words, street types and directions. */
+  isDistinctive: boolean;
+  isStopWord: boolean;
+  /** A city, state, postcode, country or unit word, which any query may include. */
+  isFiller: boolean;
+  /** The cost of omitting the word from a name. */
+  missingCost: number;
+  /** The entries that have the word in a name or category. */
+  namedEntryIds: number[];
+  /** The entries that have the word in their address or locality. */
+  locatedEntryIds: number[];
+}
+
+export interface WordMatch {
+  cost: number;
+  isPrefix: boolean;
+}
+
+export interface WordLookup {
+  matches: Map<Word, WordMatch>;
+  /** The words that the text spells in full, without a typo. */
+  wholeWords: Word[];
+  /** The words that the text spells or begins, without a typo. */
+  prefixedWords: Word[];
+}
+
+interface Spelling {
+  text: string;
+  word: Word;
+  cost: number;
+}
+
+const MIN_TYPO_LENGTH = 4;
+const MIN_SECOND_TYPO_LENGTH = 8;
+// Each keystroke repeats the earlier words of the query.
+const CACHED_LOOKUP_COUNT = 2000;
+
+/** A 32-bit set of the characters in `text`. Distinct characters can share a bit. */
+function computeCharacterMask(text: string): number {
+  let mask = 0;
+  for (const character of text) mask |= 1 << (character.charCodeAt(0) % 32);
+  return mask;
+}
+
+function hasAtMostBits(mask: number, maxCount: number): boolean {
+  let remainingBits = mask;
+  for (let count = 0; count < maxCount; count++)
+    remainingBits &= remainingBits - 1;
+  return remainingBits === 0;
+}
+
+function keepCheaperMatch(
+  matches: Map<Word, WordMatch>,
+  word: Word,
+  match: WordMatch
+): void {
+  const computeTotal = ({ cost, isPrefix }: WordMatch) =>
+    cost + (isPrefix ? COSTS.unfinishedWord : 0);
+  const previous = matches.get(word);
+  if (!previous || computeTotal(match) < computeTotal(previous))
+    matches.set(word, match);
+}
+
+export class Vocabulary {
+  /** Sorted by text, so that the spellings with one prefix are adjacent. */
+  private readonly spellings: Spelling[];
+  /** Parallel to `spellings`. It excludes most of them from the typo search. */
+  private readonly characterMasks: Int32Array;
+  private readonly lookups = new LRUCache<string, WordLookup>({
+    max: CACHED_LOOKUP_COUNT,
+    memoMethod: text => this.computeLookup(text),
+  });
+
+  constructor(words: Word[], lexicon: Lexicon) {
+    this.spellings = words
+      .flatMap(word =>
+        lexicon.listSpellings(word.text).map(text => ({
+          text,
+          word,
+          cost: word.text.startsWith(text) ? 0 : COSTS.synonym,
+        }))
+      )
+      .sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text));
+    this.characterMasks = Int32Array.from(this.spellings, ({ text }) =>
+      computeCharacterMask(text)
+    );
+  }
+
+  lookUpWord(text: string): WordLookup {
+    return this.lookups.memo(text);
+  }
+
+  hasSpelling(text: string, allowsPrefix: boolean): boolean {
+    const nearestText = this.spellings[this.findLowerBound(text)]?.text ?? '';
+    return allowsPrefix ? nearestText.startsWith(text) : nearestText === text;
+  }
+
+  private computeLookup(typed: string): WordLookup {
+    const matches = new Map<Word, WordMatch>();
+    for (const { text, word, cost } of this.listSpellingsWithPrefix(typed)) {
+      keepCheaperMatch(matches, word, { cost, isPrefix: text !== typed });
+    }
+    const prefixedWords = [...matches.keys()];
+    const wholeWords = prefixedWords.filter(
+      word => !matches.get(word)?.isPrefix
+    );
+    // A shorter word is corrected only if it matches nothing. A number never is.
+    const minLength = matches.size > 0 ? MIN_TYPO_LENGTH : MIN_TYPO_LENGTH - 1;
+    if (typed.length >= minLength && !/\d/.test(typed))
+      this.addTypoMatches(typed, matches);
+    return { matches, wholeWords, prefixedWords };
+  }
+
+  private listSpellingsWithPrefix(prefix: string): Spelling[] {
+    return this.spellings.slice(
+      this.findLowerBound(prefix),
+      this.findLowerBound(`${prefix}\uffff`)
+    );
+  }
+
+  private findLowerBound(text: string): number {
+    let low = 0;
+    let high = this.spellings.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if ((this.spellings[middle]?.text ?? '') < text) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private addTypoMatches(typed: string, matches: Map<Word, WordMatch>): void {
+    const maxEdits = typed.length >= MIN_SECOND_TYPO_LENGTH ? 2 : 1;
+    const typedMask = computeCharacterMask(typed);
+
+    function addMatch(
+      { word, cost }: Spelling,
+      editCount: number,
+      isPrefix: boolean
+    ): void {
+      if (editCount === 0 || editCount > maxEdits) return;
+      const typoCost = COSTS.firstTypo + COSTS.furtherTypo * (editCount - 1);
+      keepCheaperMatch(matches, word, { cost: cost + typoCost, isPrefix });
+    }
+
+    for (let index = 0; index < this.characterMasks.length; index++) {
+      const mask = this.characterMasks[index] ?? 0;
+      const spelling =
+        hasAtMostBits(typedMask & ~mask, maxEdits) && this.spellings[index];
+      if (!spelling || spelling.text.length < typed.length - maxEdits) continue;
+      // A mistyped prefix with another first letter would match too much.
+      const canBePrefix = spelling.text[0] === typed[0];
+      if (!canBePrefix && !hasAtMostBits(mask & ~typedMask, maxEdits)) continue;
+      const { toWord, toPrefix } = computeEditDistances(typed, spelling.text);
+      addMatch(spelling, toWord, false);
+      if (canBePrefix) addMatch(spelling, toPrefix, true);
+    }
+  }
+}

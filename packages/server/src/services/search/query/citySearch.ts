@@ -1,0 +1,54 @@
+// One query against one city, and the kind of result that each way of reading it yields.
+import type { Coordinate } from '@evenfare/shared/contract/places';
+import type { Database } from '../../../db/database.ts';
+import type { CityIndex } from '../cityIndex.ts';
+import type { FoundPlace } from '../describePlace.ts';
+import { matchEntries, type EntryMatch } from '../matching/matchEntries.ts';
+import type { Relevance } from '../matching/ranking.ts';
+import type { Token } from '../matching/terms.ts';
+import { tokenizePhrase, type ParsedQuery } from './parseQuery.ts';
+
+export const RESULT_COUNT = 7;
+
+export interface CitySearch extends ParsedQuery {
+  db: Database;
+  city: CityIndex;
+  /** Nearness is measured from here. */
+  origin: Coordinate;
+  /** Whether one word of the subject may match nothing. */
+  allowsUnknownWord: boolean;
+}
+
+export interface Suggestion extends Relevance {
+  place: FoundPlace;
+}
+
+const MAX_LENIENT_TOKEN_COUNT = 8;
+
+function listLenientVariants(tokens: Token[]): Token[][] {
+  if (tokens.length < 2 || tokens.length > MAX_LENIENT_TOKEN_COUNT) return [];
+  return tokens.map((token, index) =>
+    tokens.with(index, { ...token, role: 'ignored' })
+  );
+}
+
+/** Matches `tokens`, followed by the qualifiers of the query. */
+export function matchPhrase(
+  search: CitySearch,
+  tokens: Token[],
+  { isStreetsOnly }: { isStreetsOnly: boolean }
+): EntryMatch[] {
+  const { city, origin, qualifiers, allowsUnknownWord } = search;
+  const qualifierTokens = tokenizePhrase(
+    city.lexicon,
+    qualifiers.join(' '),
+    'optional'
+  );
+  return (allowsUnknownWord ? listLenientVariants(tokens) : [tokens]).flatMap(
+    variant =>
+      matchEntries(city.names, [...variant, ...qualifierTokens], {
+        origin,
+        isStreetsOnly,
+      })
+  );
+}

@@ -1,0 +1,72 @@
+// The ways to divide a query into a house number and a street.
+import { COSTS } from '../matching/costs.ts';
+import type { Token } from '../matching/terms.ts';
+import { parseHouseNumbers, type HouseNumber } from '../text/houseNumber.ts';
+import type { Lexicon } from '../text/lexicon.ts';
+import type { CitySearch } from './citySearch.ts';
+import { tokenizePhrase } from './parseQuery.ts';
+
+export interface AddressReading {
+  houseNumber: HouseNumber;
+  streetTokens: Token[];
+  cost: number;
+  /** The suffix may be another word, as in "188 e pender", so only a mapped address counts. */
+  mustBeMapped: boolean;
+}
+
+const MAX_NUMBER_COUNT = 3;
+// Captures a number and, without consuming it, what may extend it: "-855", " 1/2", " bis" or " b".
+const NUMBER =
+  /(?<![\p{L}\d]|\d[-/])\d+(?:bis|ter|\p{L})?(?![\p{L}\d])(?=((?: ?[-/] ?\d+\p{L}?| \d\/\d| bis| ter|[ -]\p{L})(?![\p{L}\d']))?)/gu;
+
+function readStreet(lexicon: Lexicon, before: string, after: string) {
+  const leadingTokens = tokenizePhrase(lexicon, before, 'required');
+  const trailingTokens = tokenizePhrase(lexicon, after, 'required');
+  if (leadingTokens.every(token => lexicon.stopWords.has(token.text))) {
+    return [{ streetTokens: trailingTokens, cost: 0 }];
+  }
+  return [
+    {
+      streetTokens: [
+        ...leadingTokens,
+        ...tokenizePhrase(lexicon, after, 'context'),
+      ],
+      cost: 0,
+    },
+    // A business or a city may precede the address: "Acme 855 Davie St".
+    {
+      streetTokens: trailingTokens,
+      cost:
+        COSTS.unusualReading + COSTS.unknownOptionalWord * leadingTokens.length,
+    },
+  ];
+}
+
+export function listAddressReadings({
+  subject,
+  city: { lexicon, area },
+}: CitySearch): AddressReading[] {
+  return [...subject.matchAll(NUMBER)]
+    .slice(0, MAX_NUMBER_COUNT)
+    .flatMap(match => {
+      const [digits, possibleExtension] = match;
+      return (possibleExtension ? ['', possibleExtension] : ['']).flatMap(
+        extension => {
+          const numberText = digits + extension.replace(/-(?=\p{L})/u, ' ');
+          const [houseNumber] = parseHouseNumbers(numberText, area.country);
+          if (!houseNumber) return [];
+          const extensionWord = extension.trim();
+          const mustBeMapped =
+            extensionWord.length === 1 &&
+            lexicon.genericWords.has(extensionWord);
+          return readStreet(
+            lexicon,
+            subject.slice(0, match.index),
+            subject.slice(match.index + numberText.length)
+          )
+            .filter(({ streetTokens }) => streetTokens.length > 0)
+            .map(street => ({ ...street, houseNumber, mustBeMapped }));
+        }
+      );
+    });
+}

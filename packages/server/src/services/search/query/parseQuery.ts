@@ -1,0 +1,79 @@
+// Separates what a query names from its unit, postcode and other qualifiers.
+import type { Token, TokenRole } from '../matching/terms.ts';
+import type { Lexicon } from '../text/lexicon.ts';
+import { separateWords } from '../text/splitWords.ts';
+
+export interface ParsedQuery {
+  /** The folded text of the place, address or intersection. */
+  subject: string;
+  /** The comma-separated parts after the subject, then the unit. */
+  qualifiers: string[];
+}
+
+const MAX_PHRASE_TOKEN_COUNT = 20;
+const SECTION_SEPARATOR = /[,;\n،、]/;
+const LETTER = /\p{L}/u;
+const BARE_HOUSE_NUMBER = /^(?:n[or]?\.?|#)? ?\d{1,4} ?(?:\p{L}|bis)?$/u;
+// Five or more digits, or a British or Canadian outward code, after a word.
+const POSTCODE_START = /(?<=\p{L}.*) (?=\d{5}|[a-z]{1,2}\d[a-z\d]?\b)/u;
+const HASH_UNIT = /# ?\w+ ?-?/;
+
+function extractUnit(
+  text: string,
+  lexicon: Lexicon
+): { remainder: string; unit: string } {
+  const unitWords = [...lexicon.unitWords].join('|');
+  const wordUnit = new RegExp(
+    `\\b(?:${unitWords})\\b[ .#]*(?:\\d+[a-z]?|[a-z]\\d*)\\b ?-?`
+  );
+  for (const pattern of unitWords ? [wordUnit, HASH_UNIT] : [HASH_UNIT]) {
+    const unit = pattern.exec(text)?.[0];
+    const remainder = text.replace(pattern, ' ');
+    // Without another number, "#12" is the house number and "Unit 5" is a name.
+    if (unit && /\d/.test(remainder)) return { remainder, unit };
+  }
+  return { remainder: text, unit: '' };
+}
+
+export function parseQuery(text: string, lexicon: Lexicon): ParsedQuery {
+  const { remainder, unit } = extractUnit(separateWords(text), lexicon);
+  const sections = remainder
+    .replace(POSTCODE_START, ',')
+    .split(SECTION_SEPARATOR)
+    .map(section => section.trim())
+    .filter(section => section !== '');
+
+  // A comma may separate the number from its street: "12, rue Neuve", "Calle Mayor, 5".
+  const subjectSections = sections.splice(
+    0,
+    Math.max(
+      0,
+      sections.findIndex(section => LETTER.test(section))
+    ) + 1
+  );
+  if (
+    !/^\d|\d$/.test(subjectSections.join()) &&
+    BARE_HOUSE_NUMBER.test(sections[0] ?? '')
+  ) {
+    subjectSections.push(...sections.splice(0, 1));
+  }
+  return {
+    subject: subjectSections.join(' '),
+    qualifiers: unit ? [...sections, unit] : sections,
+  };
+}
+
+export function tokenizePhrase(
+  lexicon: Lexicon,
+  phrase: string,
+  role: TokenRole
+): Token[] {
+  return lexicon
+    .tokenize(phrase)
+    .slice(0, MAX_PHRASE_TOKEN_COUNT)
+    .map((text, index, words) => ({
+      text,
+      role,
+      mayBeUnfinished: index === words.length - 1,
+    }));
+}

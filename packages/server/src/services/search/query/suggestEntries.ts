@@ -1,0 +1,20 @@
+// Reads the query as the name of a street or a place.
+import { convertEntryToPlace } from '../describePlace.ts';
+import { selectBest } from '../matching/ranking.ts';
+import {
+  matchPhrase,
+  RESULT_COUNT,
+  type CitySearch,
+  type Suggestion,
+} from './citySearch.ts';
+import { tokenizePhrase } from './parseQuery.ts';
+
+export function suggestEntries(search: CitySearch): Suggestion[] {
+  const { city, subject } = search;
+  const tokens = tokenizePhrase(city.lexicon, subject, 'required');
+  const matches = matchPhrase(search, tokens, { isStreetsOnly: false });
+  return selectBest(matches, RESULT_COUNT).map(({ entry, ...relevance }) => ({
+    ...relevance,
+    place: convertEntryToPlace(city, entry),
+  }));
+}
