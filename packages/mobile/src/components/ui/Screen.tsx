@@ -2,8 +2,9 @@
 // clear of the keyboard and the safe-area insets.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { FormScrollView } from './FormScrollView.tsx';
 import { KeyboardSafeView } from './KeyboardSafeView.tsx';
 import { ScreenHeader } from './ScreenHeader.tsx';
 
@@ -36,15 +37,11 @@ export function Screen({
         trailing={headerRight}
       />
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            !footer && styles.contentWithoutFooter,
-          ]}
+        <FormScrollView
+          style={[styles.content, !footer && styles.contentWithoutFooter]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -11,6 +11,14 @@ import {
 import { isAppInBackground } from '../appState.ts';
 import { addFrameListener } from '../riderSocket.ts';
 
+const MAX_PREVIEW_LENGTH = 120;
+
+function truncateReply(text: string): string {
+  const codePoints = Array.from(text.replace(/\s+/g, ' '));
+  const preview = codePoints.slice(0, MAX_PREVIEW_LENGTH).join('');
+  return codePoints.length > MAX_PREVIEW_LENGTH ? `${preview}…` : preview;
+}
+
 export function startMessageBanners(
   push: PushService | undefined,
   onOpen: (message: PushMessage) => void
@@ -28,7 +36,7 @@ export function startMessageBanners(
     showBanner({
       id,
       title,
-      detail: text,
+      detail: ticketId ? truncateReply(text) : text,
       onShow: () => recordNotificationShown(id),
       onPress: () => onOpen(message),
     });
