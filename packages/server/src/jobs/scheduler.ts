@@ -28,9 +28,13 @@ async function runJob(context: ServiceContext, job: Job): Promise<void> {
   }
 }
 
+const scheduledRuns = new Set<Promise<void>>();
+
+/** Resolves once everything now due is done, including rows that a scheduled run has claimed. */
 export async function runAllJobs(context: ServiceContext): Promise<void> {
   for (const job of jobs) {
     await runJob(context, job);
+    await Promise.all(scheduledRuns);
   }
 }
 
@@ -41,7 +45,10 @@ async function repeatJob(
 ): Promise<void> {
   while (!signal.aborted) {
     if (context.changeFeed.isDatabaseReachable) {
-      await runJob(context, job);
+      const run = runJob(context, job);
+      scheduledRuns.add(run);
+      await run;
+      scheduledRuns.delete(run);
     }
     // Rejects only on abort, which the loop condition handles.
     await sleep(job.intervalMs, undefined, { signal }).catch(() => undefined);

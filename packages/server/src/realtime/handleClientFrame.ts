@@ -8,6 +8,7 @@ import {
   createNotFoundError,
   createSessionEndedError,
 } from '../services/errors.ts';
+import { findRideByShareToken } from '../services/sharing/shareToken.ts';
 import type { Connection } from './connection.ts';
 import type { Feeds } from './feeds.ts';
 
@@ -45,11 +46,7 @@ async function acceptFollower(
   shareToken: string
 ): Promise<void> {
   assertAnonymous(connection);
-  const ride = await context.db.Ride.findOne({
-    attributes: ['id'],
-    where: { shareToken },
-    raw: true,
-  });
+  const ride = await findRideByShareToken(context, shareToken);
   if (!ride) {
     throw createNotFoundError('trip');
   }

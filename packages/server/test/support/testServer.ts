@@ -1,20 +1,19 @@
 // Runs the real server on a private database, with fake providers and a manual clock.
 import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
-import { dropDatabase } from '../../src/db/createDatabase.ts';
 import { parseDevSettings } from '../../dev/devSettings.ts';
 import { createFakes } from '../../dev/fakes/createFakes.ts';
 import { openFakeStore } from '../../dev/fakes/fakeStore.ts';
+import {
+  createTemporaryStorage,
+  deleteTemporaryStorage,
+} from '../../dev/temporaryStorage.ts';
 import { runAllJobs } from '../../src/jobs/scheduler.ts';
 import { createSession } from '../../src/services/auth/sessions.ts';
 import { startServer } from '../../src/startServer.ts';
 import { createManualClock } from './manualClock.ts';
-import { createTestDatabase } from './testDatabase.ts';
 
 async function startInstance(options) {
   const { context, port, stop } = await startServer(options);
@@ -64,17 +63,14 @@ export async function startTestServer({
   wrapProviders = providers => providers,
   shouldScheduleJobs = false,
 } = {}) {
-  const databaseUrl = await createTestDatabase(inject('templateDatabaseName'));
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'evenfare-test-'));
-  await cp(inject('templateDataDirectory'), dataDirectory, { recursive: true });
+  const storage = await createTemporaryStorage(inject('templateStorage'));
   const settings = parseDevSettings({
     PORT: '0',
     PUBLIC_URL: 'http://rides.example.com',
-    DATABASE_URL: databaseUrl,
-    DATA_DIR: dataDirectory,
+    ...storage,
     ...environment,
   });
-  const store = openFakeStore(databaseUrl);
+  const store = openFakeStore(settings.databaseUrl);
   const fakes = await createFakes({
     store,
     clock,
@@ -99,8 +95,7 @@ export async function startTestServer({
   afterAll(async () => {
     await Promise.all(instances.map(instance => instance.stop()));
     await store.end();
-    await dropDatabase(databaseUrl);
-    await rm(dataDirectory, { recursive: true });
+    await deleteTemporaryStorage(storage);
   });
 
   return { ...(await startPeer()), clock, fakes, startPeer };

@@ -1,0 +1,41 @@
+// The `test` that every browser test uses.
+import { test as baseTest, expect } from '@playwright/test';
+import { startBackend } from './backend.ts';
+import { createRideActions } from './rideActions.ts';
+import { assertAccessible, saveScreenshots } from './screenChecks.ts';
+
+export { expect };
+
+export const test = baseTest.extend({
+  serverEnvironment: [{}, { scope: 'worker', option: true }],
+
+  backend: [
+    async ({ serverEnvironment }, use) => {
+      const backend = await startBackend(serverEnvironment);
+      await use(backend);
+      await backend.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ backend }, use) => use(backend.previewUrl),
+
+  /** A new rider with a name and a card. */
+  rider: async ({ backend }, use) => use(await backend.signUpRider()),
+
+  rides: ({ backend }, use) => use(createRideActions(backend)),
+
+  page: async ({ page }, use) => {
+    const uncaughtErrors = [];
+    page.on('pageerror', error => uncaughtErrors.push(error.stack));
+    await use(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  /** Audits the current screen, or captures it under `npm run screenshots`. */
+  checkScreen: ({ page }, use, { project }) => {
+    const runCheck =
+      project.name === 'screenshots' ? saveScreenshots : assertAccessible;
+    return use((name, targetPage = page) => runCheck(targetPage, name));
+  },
+});
