@@ -9,6 +9,28 @@ const HIERARCHY_LIMITS = {
   expand_within_distance: { 0: 1e8, 1: 20_000, 2: 5000 },
 };
 
+// The defaults suit a continent. A city needs smaller preallocated buffers, and
+// less extra searching (`threshold_delta`, `max_iterations`) once a path is found.
+const PATH_SEARCH = {
+  max_reserved_labels_count_astar: 50_000,
+  max_reserved_labels_count_bidir_astar: 50_000,
+  max_reserved_labels_count_dijkstras: 20_000,
+  max_reserved_labels_count_bidir_dijkstras: 20_000,
+  bidirectional_astar: {
+    threshold_delta: 120,
+    hierarchy_limits: HIERARCHY_LIMITS,
+  },
+  unidirectional_astar: { hierarchy_limits: HIERARCHY_LIMITS },
+  // timedistancematrix is faster, but overestimates some short trips severalfold.
+  source_to_target_algorithm: 'costmatrix',
+  costmatrix: {
+    allow_second_pass: true,
+    max_iterations: 800,
+    max_reserved_locations: 4,
+    hierarchy_limits: HIERARCHY_LIMITS,
+  },
+};
+
 const UNUSED_SERVICE_LIMITS = {
   pedestrian: {
     max_distance: 0,
@@ -51,7 +73,11 @@ const UNUSED_MAP_MATCHING = {
 export function createRouterConfig(archivePath: string) {
   return {
     logging: { type: '' },
-    mjolnir: { tile_extract: archivePath },
+    mjolnir: {
+      tile_extract: archivePath,
+      use_simple_mem_cache: true,
+      max_cache_size: 10_000_000,
+    },
     loki: {
       actions: ['route', 'sources_to_targets', 'locate'],
       use_connectivity: false,
@@ -67,15 +93,7 @@ export function createRouterConfig(archivePath: string) {
         mvt_cache_min_zoom: 11,
       },
     },
-    thor: {
-      source_to_target_algorithm: 'costmatrix',
-      costmatrix: {
-        allow_second_pass: true,
-        hierarchy_limits: HIERARCHY_LIMITS,
-      },
-      bidirectional_astar: { hierarchy_limits: HIERARCHY_LIMITS },
-      unidirectional_astar: { hierarchy_limits: HIERARCHY_LIMITS },
-    },
+    thor: PATH_SEARCH,
     meili: UNUSED_MAP_MATCHING,
     service_limits: {
       ...UNUSED_SERVICE_LIMITS,

@@ -49,10 +49,10 @@ export const LINE_RULES = [
   defineRule('road', 8, 'highway=trunk|primary', { class: 'main' }),
   defineRule('road', 10, 'highway=secondary', { class: 'main' }),
   defineRule('road', 11, 'highway=motorway_link|trunk_link', { class: 'main' }),
-  defineRule('road', 11, 'highway=tertiary', { class: 'street' }),
+  defineRule('road', 10, 'highway=tertiary', { class: 'street' }),
   defineRule(
     'road',
-    12,
+    11,
     'highway=residential|unclassified|living_street|primary_link|secondary_link|tertiary_link',
     { class: 'street' }
   ),

@@ -1,15 +1,23 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import type { NearbyVehicle } from '@evenfare/shared/contract/vehicles';
+import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
 import { listOfferedClasses } from '../areas/catalog.ts';
 import type { ServiceContext } from '../context.ts';
-import { computeDriveTimes } from '../routing/computeDriveTimes.ts';
+import {
+  routeCarsToPickup,
+  type CarRoute,
+} from '../routing/routeCarsToPickup.ts';
 import { getRouter } from '../routing/router.ts';
 import { findFreeCars, SEARCH_RADII_M } from './findFreeCars.ts';
 
 // More than one, because the nearest car can be across a river or off the road.
-const CANDIDATE_COUNT_PER_CLASS = 4;
+const CANDIDATE_COUNT_PER_CLASS = 6;
+// Streets rarely come closer than this to a straight line, so most candidates
+// can be ruled out without routing them.
+const MIN_DETOUR_FACTOR = 1.2;
 
+/** Within each class, the nearest car comes first. */
 async function findCandidateCars(
   context: ServiceContext,
   pickup: Coordinate,
@@ -37,25 +45,43 @@ async function findCandidateCars(
   return [...carsById.values()];
 }
 
+function canHaveShorterRoute(
+  car: NearbyVehicle,
+  pickup: Coordinate,
+  knownRoutes: CarRoute<NearbyVehicle>[]
+): boolean {
+  return knownRoutes
+    .filter(route => route.car.vehicleClassId === car.vehicleClassId)
+    .every(
+      route =>
+        computeDistanceM(car, pickup) * MIN_DETOUR_FACTOR < route.distanceM
+    );
+}
+
 /** Maps class id to seconds by road. A class with no free car nearby is absent. */
 export async function estimatePickupEtas(
   context: ServiceContext,
   area: Pick<ServiceArea, 'datasetId' | 'currency'>,
   pickup: Coordinate
 ): Promise<Map<string, number>> {
-  const etasByClassId = new Map<string, number>();
-  const vehicleClasses = await listOfferedClasses(context, area);
-  const cars = await findCandidateCars(
-    context,
-    pickup,
-    vehicleClasses.map(({ id }) => id)
-  );
-  if (cars.length === 0) {
-    return etasByClassId;
-  }
   const router = await getRouter(context.settings, area.datasetId);
-  const driveTimes = await computeDriveTimes(router, cars, pickup);
-  for (const { car, durationS } of driveTimes) {
+  const vehicleClasses = await listOfferedClasses(context, area);
+  const classIds = vehicleClasses.map(({ id }) => id);
+  const cars = await findCandidateCars(context, pickup, classIds);
+
+  const nearestCars = classIds.flatMap(
+    classId => cars.find(car => car.vehicleClassId === classId) ?? []
+  );
+  const nearestRoutes = await routeCarsToPickup(router, nearestCars, pickup);
+  const otherCars = cars.filter(
+    car =>
+      !nearestCars.includes(car) &&
+      canHaveShorterRoute(car, pickup, nearestRoutes)
+  );
+  const otherRoutes = await routeCarsToPickup(router, otherCars, pickup);
+
+  const etasByClassId = new Map<string, number>();
+  for (const { car, durationS } of [...nearestRoutes, ...otherRoutes]) {
     const bestEtaS = etasByClassId.get(car.vehicleClassId) ?? Infinity;
     etasByClassId.set(car.vehicleClassId, Math.min(bestEtaS, durationS));
   }
