@@ -19,7 +19,8 @@ const HOUR_MS = 3_600_000;
 const RENEWAL_WINDOW_MS = 24 * HOUR_MS;
 // Covers a late pickup and a slow trip.
 const TRIP_END_MARGIN_MS = 2 * HOUR_MS;
-const RELEASE_RETRY_DELAY_MS = HOUR_MS;
+// With the delay doubling from an hour, these span ten days, so the hold expires first.
+const MAX_RELEASE_ATTEMPT_COUNT = 9;
 
 export interface SettlementStep {
   operation: PlannedOperation;
@@ -112,16 +113,19 @@ function planRelease(
     paymentMethodId: hold.paymentMethodId,
     parentId: hold.id,
   };
-  const declinedRelease = listChildren(operations, hold)
-    .filter(child => child.kind === 'release')
-    .at(-1);
-  if (!declinedRelease) {
+  const declinedReleases = listChildren(operations, hold).filter(
+    child => child.kind === 'release'
+  );
+  const latestDecline = declinedReleases.at(-1);
+  if (!latestDecline) {
     return { operation, dueAt: now };
   }
-  const dueAt = new Date(
-    getOperationTime(declinedRelease).getTime() + RELEASE_RETRY_DELAY_MS
-  );
-  return isExpiredAt(hold, dueAt) ? null : { operation, dueAt };
+  if (declinedReleases.length >= MAX_RELEASE_ATTEMPT_COUNT) {
+    return null;
+  }
+  const delayMs = HOUR_MS * 2 ** (declinedReleases.length - 1);
+  const dueAt = new Date(getOperationTime(latestDecline).getTime() + delayMs);
+  return { operation, dueAt };
 }
 
 /** Returns null if there is nothing to do, or while an outcome is unknown. */

@@ -1,5 +1,6 @@
 // Stores a provider's definite outcome and everything that follows from it, in
 // one transaction.
+import type { RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { applyAuthorizationOutcome } from '../rides/applyAuthorizationOutcome.ts';
 import { lockRide } from '../rides/lockRide.ts';
@@ -27,7 +28,7 @@ export function recordOutcome(
   rideId: string,
   operationId: string,
   outcome: DefiniteOutcome
-): Promise<{ hasPendingOperation: boolean }> {
+): Promise<{ ride: RideRow; hasPendingOperation: boolean }> {
   const { db, clock } = context;
   return db.sequelize.transaction(async transaction => {
     const ride = await lockRide(context, { id: rideId }, transaction);
@@ -37,7 +38,7 @@ export function recordOutcome(
       .find(({ id }) => id === operationId);
     if (!operation) {
       // A concurrent caller has recorded the same outcome.
-      return { hasPendingOperation: ledger.operations.some(isPending) };
+      return { ride, hasPendingOperation: ledger.operations.some(isPending) };
     }
 
     const attributes = buildOutcomeAttributes(outcome, clock.now());
@@ -61,7 +62,7 @@ export function recordOutcome(
         outcome.status,
         transaction
       );
-      return { hasPendingOperation };
+      return { ride, hasPendingOperation };
     }
 
     const selectsMethod =
@@ -72,6 +73,6 @@ export function recordOutcome(
     if (newDebtCents > 0) {
       await notifyOfDebt(context, ride, newDebtCents, transaction);
     }
-    return { hasPendingOperation };
+    return { ride, hasPendingOperation };
   });
 }

@@ -1,6 +1,7 @@
 // Drives a ride's pending operations to their outcomes. Concurrent runs are safe:
 // they send the same keys, and only the first records each outcome.
 import pTimeout from 'p-timeout';
+import type { RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { REQUEST_PAYMENT_TIMEOUT_MS } from './callProvider.ts';
 import { recordOutcome } from './recordOutcome.ts';
@@ -9,35 +10,35 @@ import { sendNextOperation } from './sendNextOperation.ts';
 async function settleRide(
   context: ServiceContext,
   rideId: string
-): Promise<void> {
+): Promise<RideRow | undefined> {
   const attempt = await sendNextOperation(context, rideId);
   if (!attempt || attempt.outcome.status === 'unknown') {
-    return;
+    return undefined;
   }
-  const { hasPendingOperation } = await recordOutcome(
+  const { ride, hasPendingOperation } = await recordOutcome(
     context,
     rideId,
     attempt.operationId,
     attempt.outcome
   );
-  if (hasPendingOperation) {
-    await settleRide(context, rideId);
-  }
+  return hasPendingOperation ? settleRide(context, rideId) : ride;
 }
 
 /**
  * Waits up to `timeoutMs` for settlement, which then continues in the background.
  * Call it outside any transaction. It never rejects: the settlement job retries.
+ * Resolves to the updated ride if this call recorded the last pending outcome.
  */
 export async function settleRideWithin(
   context: ServiceContext,
   rideId: string,
   timeoutMs: number
-): Promise<void> {
+): Promise<RideRow | undefined> {
   const settlement = settleRide(context, rideId).catch((error: unknown) => {
     context.logger.error({ err: error, rideId }, 'Settlement failed');
+    return undefined;
   });
-  await pTimeout(settlement, { milliseconds: timeoutMs, message: false });
+  return pTimeout(settlement, { milliseconds: timeoutMs, message: false });
 }
 
 /** Settles rides for as long as a request handler can wait. */

@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import type { UserRow } from '../../db/models/accounts/user.ts';
 import type { RideAttributes, RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
-import { scheduleSettlement } from '../payments/scheduleSettlement.ts';
+import { scheduleAuthorization } from '../payments/scheduleSettlement.ts';
 import type { Offer } from '../quotes/getBookableOffer.ts';
 import { getAuthorizationDeadline, getReminderDueAt } from './deadlines.ts';
 import { generatePin } from './pickupPin.ts';
@@ -53,6 +53,6 @@ export async function insertRide(
     },
     { transaction }
   );
-  await scheduleSettlement(context, ride, transaction);
+  await scheduleAuthorization(context, ride, transaction);
   return ride;
 }
