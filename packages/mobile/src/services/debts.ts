@@ -2,7 +2,7 @@
 import type { User } from '@evenfare/shared/contract/account';
 import type { PaymentMethod } from '@evenfare/shared/contract/payments';
 import { formatPaymentMethod } from '@evenfare/shared/format/paymentMethods';
-import { formatDebts } from '../helpers/formatDebts.ts';
+import { formatDebts } from '../helpers/debts.ts';
 import type { BannerContent } from '../stores/bannerStore.ts';
 import { requestConfirmation } from '../stores/confirmationStore.ts';
 import { useSessionStore } from '../stores/sessionStore.ts';

@@ -1,6 +1,6 @@
 // States what the rider owes. It renders nothing without a debt.
 import type { User } from '@evenfare/shared/contract/account';
-import { formatDebts } from '../../helpers/formatDebts.ts';
+import { formatDebts } from '../../helpers/debts.ts';
 import { Banner } from '../ui/Banner.tsx';
 
 interface OwingBannerProps {
