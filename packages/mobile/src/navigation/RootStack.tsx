@@ -8,10 +8,13 @@ import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen.tsx';
 import { ContactEntryScreen } from '../screens/auth/ContactEntryScreen.tsx';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen.tsx';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.tsx';
+import { HistoryScreen } from '../screens/history/HistoryScreen.tsx';
+import { TripDetailScreen } from '../screens/history/TripDetailScreen.tsx';
 import { PaymentMethodsScreen } from '../screens/payments/PaymentMethodsScreen.tsx';
 import { ChatScreen } from '../screens/support/ChatScreen.tsx';
 import { ReportScreen } from '../screens/support/ReportScreen.tsx';
 import { SupportScreen } from '../screens/support/SupportScreen.tsx';
+import { TripEndScreen } from '../screens/trip/TripEndScreen.tsx';
 import { useReduceMotion } from '../theme/useReduceMotion.ts';
 import { HomeRoute } from './HomeRoute.tsx';
 import type { RouteParams } from './routes.ts';
@@ -43,6 +46,9 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
             name="PaymentMethods"
             component={PaymentMethodsScreen}
           />
+          <Stack.Screen name="TripEnd" component={TripEndScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
           <Stack.Screen name="Support" component={SupportScreen} />
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />

@@ -10,7 +10,7 @@ export function RatingSummary({ rating }: { rating: Rating }) {
   return (
     <View style={styles.section}>
       <SectionLabel>Your rating</SectionLabel>
-      <RatingStars stars={rating.stars} size={24} />
+      <RatingStars stars={rating.stars} />
       {rating.comment ? <AppText>{rating.comment}</AppText> : null}
     </View>
   );
