@@ -5,29 +5,12 @@ import {
   type Place,
   type Trip,
 } from '@evenfare/shared/contract/places';
+import { getWaypointRole } from '@evenfare/shared/rules/waypointRoles';
 
 export type Waypoints = readonly (Place | null)[];
 
-export type WaypointRole =
-  { kind: 'pickup' | 'destination' } | { kind: 'stop'; stopNumber: number };
-
 export const PICKUP_INDEX = 0;
 export const EMPTY_WAYPOINTS: Waypoints = [null, null];
-
-export function getWaypointRole(
-  waypoints: Waypoints,
-  index: number
-): WaypointRole {
-  if (index === PICKUP_INDEX) return { kind: 'pickup' };
-  if (index === waypoints.length - 1) return { kind: 'destination' };
-  return { kind: 'stop', stopNumber: index };
-}
-
-/** "Pickup", "Stop 1" or "Destination". */
-export function formatWaypointRole(role: WaypointRole): string {
-  if (role.kind === 'stop') return `Stop ${role.stopNumber}`;
-  return role.kind === 'pickup' ? 'Pickup' : 'Destination';
-}
 
 export function countStops(waypoints: Waypoints): number {
   return waypoints.length - EMPTY_WAYPOINTS.length;
@@ -46,6 +29,12 @@ export function addStop(waypoints: Waypoints): Waypoints {
 
 export function removeStop(waypoints: Waypoints, stopIndex: number): Waypoints {
   return waypoints.filter((_place, index) => index !== stopIndex);
+}
+
+export function removeEmptyStops(waypoints: Waypoints): Waypoints {
+  return waypoints.filter(
+    (place, index) => place || getWaypointRole(waypoints, index).kind !== 'stop'
+  );
 }
 
 /** Swaps a stop with the next stop, or with the destination. */
@@ -77,4 +66,12 @@ export function buildTrip(waypoints: Waypoints): Trip | null {
   if (!pickup || !destination) return null;
   const stops = waypoints.slice(1, -1).filter(place => place !== null);
   return { pickup, stops, destination };
+}
+
+export function isSamePlace(place: Place, other: Place | null | undefined) {
+  return (
+    place.label === other?.label &&
+    place.lat === other.lat &&
+    place.lon === other.lon
+  );
 }

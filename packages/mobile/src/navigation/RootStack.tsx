@@ -10,6 +10,11 @@ import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen.tsx';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.tsx';
 import { HistoryScreen } from '../screens/history/HistoryScreen.tsx';
 import { TripDetailScreen } from '../screens/history/TripDetailScreen.tsx';
+import { EditRideScreen } from '../screens/booking/EditRideScreen.tsx';
+import { PlaceSearchScreen } from '../screens/booking/PlaceSearchScreen.tsx';
+import { SavedPlacesScreen } from '../screens/booking/SavedPlacesScreen.tsx';
+import { ScheduledConfirmationScreen } from '../screens/booking/ScheduledConfirmationScreen.tsx';
+import { ScheduledRidesScreen } from '../screens/booking/ScheduledRidesScreen.tsx';
 import { PaymentMethodsScreen } from '../screens/payments/PaymentMethodsScreen.tsx';
 import { ChatScreen } from '../screens/support/ChatScreen.tsx';
 import { ReportScreen } from '../screens/support/ReportScreen.tsx';
@@ -39,6 +44,17 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
       {phase === 'signedIn' && (
         <Stack.Group>
           <Stack.Screen name="Home" component={HomeRoute} />
+          <Stack.Screen
+            name="ScheduledConfirmation"
+            component={ScheduledConfirmationScreen}
+          />
+          <Stack.Screen
+            name="ScheduledRides"
+            component={ScheduledRidesScreen}
+          />
+          <Stack.Screen name="EditRide" component={EditRideScreen} />
+          <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+          <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

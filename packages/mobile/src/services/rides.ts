@@ -1,6 +1,9 @@
 // Reads and changes rides. Every ride in a response goes into the ride store.
 import type { Ride } from '@evenfare/shared/contract/ride';
-import { rideEndpoints } from '@evenfare/shared/contract/rideRequests';
+import {
+  rideEndpoints,
+  type RideUpdate,
+} from '@evenfare/shared/contract/rideRequests';
 import { queryOptions } from '@tanstack/react-query';
 import {
   cacheRide,
@@ -64,4 +67,17 @@ export async function disablePickupPin(id: string): Promise<void> {
       body: { pickupPin: false },
     })
   );
+}
+
+/** Applies a new pickup time, a quoted route, or both. */
+export async function changeTrip(
+  id: string,
+  body: Pick<RideUpdate, 'scheduledFor' | 'quoteId'>
+): Promise<Ride> {
+  const ride = await callApi(rideEndpoints.updateRide, {
+    params: { id },
+    body,
+  });
+  cacheRide(ride);
+  return ride;
 }

@@ -11,7 +11,9 @@ export interface BookingDraft {
   isScheduling: boolean;
   /** Applies only while the pickup is in the `timeZone` it was chosen in. */
   pickupTime: { scheduledFor: string; timeZone: string } | null;
-  /** null selects the last booked class. */
+  /** The class to list first. null stands for the last booked one. */
+  preferredVehicleClassId: string | null;
+  /** null selects the first class listed. */
   vehicleClassId: string | null;
   /** null selects the default method. */
   paymentMethodId: string | null;
@@ -31,6 +33,7 @@ const EMPTY_DRAFT: BookingDraft = {
   waypoints: EMPTY_WAYPOINTS,
   isScheduling: false,
   pickupTime: null,
+  preferredVehicleClassId: null,
   vehicleClassId: null,
   paymentMethodId: null,
   pickupNote: null,
@@ -43,8 +46,8 @@ export function updateBookingDraft(changes: Partial<BookingDraft>): void {
   useBookingDraftStore.setState(changes);
 }
 
-export function resetBookingDraft(): void {
-  updateBookingDraft(EMPTY_DRAFT);
+export function resetBookingDraft(initialValues?: Partial<BookingDraft>): void {
+  updateBookingDraft({ ...EMPTY_DRAFT, ...initialValues });
 }
 
 /** Replaces the draft with a complete route, ready for Vehicle choice. */
@@ -55,12 +58,11 @@ export function prefillBookingDraft({
   pickupNote = null,
   flightNumber = null,
 }: BookingPrefill): void {
-  updateBookingDraft({
-    ...EMPTY_DRAFT,
+  resetBookingDraft({
     step: 'vehicles',
     waypoints: listTripPlaces(trip),
     isScheduling,
-    vehicleClassId,
+    preferredVehicleClassId: vehicleClassId,
     pickupNote,
     flightNumber,
   });

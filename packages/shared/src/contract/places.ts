@@ -8,6 +8,7 @@ import {
 } from './primitives.ts';
 
 export const MAX_STOP_COUNT = 2;
+export const MAX_SEARCH_TEXT_LENGTH = 200;
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
@@ -76,7 +77,7 @@ export const placeEndpoints = {
     summary: 'Search addresses and places, best first',
     query: coordinateQuerySchema
       .partial()
-      .extend({ q: createTextSchema(0, 200) }),
+      .extend({ q: createTextSchema(0, MAX_SEARCH_TEXT_LENGTH) }),
     status: 200,
     response: createListSchema(placeResultSchema),
   },

@@ -17,8 +17,8 @@ import { useMeasuredHeight } from './useMeasuredHeight.ts';
 /** Room for the handle and a heading, at the default text size. */
 const MIN_SHEET_HEIGHT = 104;
 
-interface MapSheetLayoutProps {
-  renderMap: (padding: MapPadding) => ReactNode;
+/** Everything that covers the map. */
+export interface MapOverlay {
   /** Pass a constant: a new object moves the sheet to its `initialIndex`. */
   detents: SheetDetents;
   /** A row below the status bar. The sheet never covers it. */
@@ -29,6 +29,10 @@ interface MapSheetLayoutProps {
   /** The sheet's scroll position resets when it changes. */
   contentKey?: string;
   children: ReactNode;
+}
+
+interface MapSheetLayoutProps extends MapOverlay {
+  renderMap: (padding: MapPadding) => ReactNode;
 }
 
 export function MapSheetLayout({

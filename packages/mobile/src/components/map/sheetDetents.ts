@@ -19,6 +19,10 @@ export const SEARCH_RESULTS_DETENTS: SheetDetents = {
   ...SEARCH_DETENTS,
   initialIndex: 2,
 };
+export const ROUTE_REVIEW_DETENTS: SheetDetents = {
+  fractions: [0.2, 0.4, 0.75],
+  initialIndex: 1,
+};
 export const PIN_DETENTS: SheetDetents = { ...SEARCH_DETENTS, initialIndex: 0 };
 
 interface SheetBounds {

@@ -1,0 +1,69 @@
+// The read-only rows of the route box. Pressing them edits the route.
+import type { Trip } from '@evenfare/shared/contract/places';
+import { listTripPins } from '@evenfare/shared/rules/waypointRoles';
+import { StyleSheet, View } from 'react-native';
+import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { AppText } from '../ui/AppText.tsx';
+import { Touchable } from '../ui/Touchable.tsx';
+import { WaypointMarker } from '../ui/WaypointMarker.tsx';
+
+interface RouteSummaryProps {
+  trip: Trip;
+  /** The estimated drop-off, such as "5:32 PM". */
+  arrivalTime: string | null;
+  onPress: () => void;
+}
+
+export function RouteSummary({
+  trip,
+  arrivalTime,
+  onPress,
+}: RouteSummaryProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityHint="Edits the route"
+      onPress={() => onPress()}
+      style={styles.summary}
+    >
+      {listTripPins(trip).map((pin, index) => (
+        <View key={index} style={[styles.row, index > 0 && styles.ruled]}>
+          <WaypointMarker {...pin} />
+          <AppText
+            variant="control"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.label}
+          >
+            {pin.label}
+          </AppText>
+          {pin.kind === 'destination' && arrivalTime !== null && (
+            <AppText
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={1.2}
+              isTabular
+            >
+              {`~${arrivalTime}`}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, space }) => ({
+  summary: { paddingVertical: space.xs, paddingRight: space.md },
+  row: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  ruled: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.rule,
+  },
+  label: { flex: 1 },
+}));

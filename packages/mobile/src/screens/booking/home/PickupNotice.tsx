@@ -1,0 +1,33 @@
+// Home's notice about a pickup that is missing or outside every service area.
+import { OUTSIDE_AREA_MESSAGE } from '@evenfare/shared/rules/coverage';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { LocationNotice } from '../../../components/booking/LocationNotice.tsx';
+import { Banner } from '../../../components/ui/Banner.tsx';
+import { PICKUP_INDEX } from '../../../helpers/waypoints.ts';
+import type { BookingFlow } from '../../../hooks/booking/useBookingFlow.ts';
+
+export function PickupNotice({ flow }: { flow: BookingFlow }) {
+  const { pickup, areas, area, currentPickup } = flow;
+  const editPickup = () => flow.openRouteEntry(PICKUP_INDEX);
+
+  if (pickup && areas && !area) {
+    return (
+      <Banner
+        tone="caution"
+        icon={MapPinOff}
+        title={OUTSIDE_AREA_MESSAGE}
+        detail="You can still book from a city we serve."
+        action={{ label: 'Choose another pickup', onPress: editPickup }}
+      />
+    );
+  }
+  const { status } = currentPickup;
+  if (pickup || status === 'locating' || status === 'located') return null;
+  return (
+    <LocationNotice
+      cause={status}
+      onEnterPickup={editPickup}
+      onConfirmOnMap={flow.openPickupPin}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+// The step in which the rider moves the map under a pin.
+import { OUTSIDE_AREA_MESSAGE } from '@evenfare/shared/rules/coverage';
+import { getWaypointRole } from '@evenfare/shared/rules/waypointRoles';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { SheetHeading } from '../../../components/booking/SheetHeading.tsx';
+import type { MapOverlay } from '../../../components/map/MapSheetLayout.tsx';
+import { PIN_DETENTS } from '../../../components/map/sheetDetents.ts';
+import { Button } from '../../../components/ui/Button.tsx';
+import { IconButton } from '../../../components/ui/IconButton.tsx';
+import type { PinPicker } from '../../../hooks/booking/usePinPicker.ts';
+import type { RouteEditor } from '../../../hooks/booking/useRouteEditor.ts';
+import { getErrorMessage } from '../../../services/api/apiErrors.ts';
+
+function describePin({ place, error, isOutside }: PinPicker): string {
+  if (isOutside) return OUTSIDE_AREA_MESSAGE;
+  if (error) return getErrorMessage(error);
+  return place?.label ?? 'Finding the address…';
+}
+
+/** Returns null while the pin picker is closed. */
+export function buildPinOverlay(editor: RouteEditor): MapOverlay | null {
+  const { pin, waypoints, activeIndex, selectPlace } = editor;
+  if (!pin.origin || activeIndex === null) return null;
+  const { kind } = getWaypointRole(waypoints, activeIndex);
+
+  return {
+    contentKey: 'pin',
+    detents: PIN_DETENTS,
+    topControls: (
+      <IconButton
+        icon={ArrowLeft}
+        label="Back"
+        variant="floating"
+        onPress={pin.closePicker}
+      />
+    ),
+    children: (
+      <SheetHeading
+        title="Move the map to adjust"
+        subtitle={describePin(pin)}
+      />
+    ),
+    footer: (
+      <Button
+        label={`Set ${kind} here`}
+        isDisabled={!pin.place || pin.isOutside}
+        onPress={() => pin.place && selectPlace(pin.place)}
+      />
+    ),
+  };
+}
