@@ -1,5 +1,6 @@
 // Searches every active city for addresses, streets, intersections and named places.
 import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
+import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { ServiceContext } from '../context.ts';
 import { loadCityIndexes } from './cityIndex.ts';
 import { deduplicateBy } from './collections.ts';
@@ -15,6 +16,8 @@ import { parseQuery } from './query/parseQuery.ts';
 import { suggestAddresses } from './query/suggestAddresses.ts';
 import { suggestEntries } from './query/suggestEntries.ts';
 import { suggestIntersections } from './query/suggestIntersections.ts';
+
+const MAX_NEARBY_DISTANCE_M = 100_000;
 
 async function suggestAllKinds(search: CitySearch): Promise<Suggestion[]> {
   const suggestions = [
@@ -57,6 +60,20 @@ function formatPlaceKey({ place: { kind, label, point } }: Suggestion): string {
   return [kind === 'intersection' ? kind : label, point.lat, point.lon].join();
 }
 
+/** A place in another city is a guess if something nearby matches too. */
+function demoteDistantPlaces(
+  suggestions: Suggestion[],
+  position: Coordinate | null
+): Suggestion[] {
+  const isNearby = ({ place }: Suggestion) =>
+    !position ||
+    computeDistanceM(position, place.point) <= MAX_NEARBY_DISTANCE_M;
+  if (!suggestions.some(isNearby)) return suggestions;
+  return suggestions.map(suggestion =>
+    isNearby(suggestion) ? suggestion : { ...suggestion, isGuess: true }
+  );
+}
+
 /** Without `position`, nearness is measured from the center of each city. */
 export async function searchPlaces(
   context: ServiceContext,
@@ -76,7 +93,9 @@ export async function searchPlaces(
     )
   );
   const suggestions = deduplicateBy(
-    suggestionsByCity.flat().sort((a, b) => b.score - a.score),
+    demoteDistantPlaces(suggestionsByCity.flat(), position).sort(
+      (a, b) => b.score - a.score
+    ),
     formatPlaceKey
   );
   const bestSuggestions = removeWeakGuesses(

@@ -20,7 +20,7 @@ export interface Street {
 // Motorways are absent because no ride starts or ends on one.
 const IMPORTANCE_BY_HIGHWAY = new Map(
   Object.entries({
-    trunk: 0.5,
+    trunk: 0.4,
     primary: 0.55,
     secondary: 0.5,
     tertiary: 0.4,
@@ -30,7 +30,6 @@ const IMPORTANCE_BY_HIGHWAY = new Map(
     unclassified: 0.3,
     road: 0.2,
     service: 0.1,
-    footway: 0,
   })
 );
 /** Ways of one name that are farther apart than this are different streets. */

@@ -1,6 +1,7 @@
-// Computes the cost of reading a query as one name of an entry.
+// Scores the text of a query against one name of an entry.
 import { COSTS, MIN_GUESS_COST } from './costs.ts';
 import type { IndexedEntry } from './nameIndex.ts';
+import type { Relevance } from './ranking.ts';
 import type { Term } from './terms.ts';
 import type { Word } from './vocabulary.ts';
 
@@ -11,6 +12,8 @@ interface Assignment {
   isUnfinished: boolean;
   /** The index of the matched word among the words of the target. */
   position: number;
+  /** The next letter may turn such a word into part of another name. */
+  isSkippedLastWord?: boolean;
 }
 
 const MIN_CATEGORY_PREFIX_LENGTH = 3;
@@ -65,6 +68,7 @@ function assignOutsideName(
       // A trailing stop word is more likely the start of another word.
       isUnfinished: term.isStopWord && term.mayBeUnfinished,
       position: -1,
+      isSkippedLastWord: term.mayBeUnfinished && term.role === 'required',
     } as const,
   ].reduce(chooseCheaper, null);
 }
@@ -147,15 +151,30 @@ function computeOmissionCost(
   return isWithinName ? wordsCost + COSTS.onlyGenericWords : Infinity;
 }
 
-export function compareName(terms: Term[], name: Word[], entry: IndexedEntry) {
+export function compareName(
+  terms: Term[],
+  name: Word[],
+  entry: IndexedEntry
+): Relevance | null {
   const assignments = assignTerms(terms, name, entry);
   if (!assignments) return null;
+  const omissionCost = computeOmissionCost(terms, name, assignments);
+  if (omissionCost === Infinity) return null;
+
+  const isUnfinished = assignments.some(assignment => assignment.isUnfinished);
+  const alternativeCost = isUnfinished
+    ? COSTS.unfinishedAlternativeName
+    : COSTS.alternativeName;
+  const nameCost =
+    omissionCost + (name === entry.names[0] ? 0 : alternativeCost);
   return {
-    cost: assignments.reduce(
-      (sum, { cost }) => sum + cost,
-      computeOmissionCost(terms, name, assignments)
+    score: -assignments.reduce((sum, { cost }) => sum + cost, nameCost),
+    completionCost:
+      (isUnfinished ? COSTS.unfinishedWord : 0) +
+      (omissionCost >= COSTS.missingWord ? COSTS.unfinishedName : 0),
+    isGuess: assignments.some(
+      ({ cost, isSkippedLastWord }) =>
+        cost >= MIN_GUESS_COST || isSkippedLastWord
     ),
-    isUnfinished: assignments.some(assignment => assignment.isUnfinished),
-    isGuess: assignments.some(({ cost }) => cost >= MIN_GUESS_COST),
   };
 }

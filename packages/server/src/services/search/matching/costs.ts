@@ -5,8 +5,7 @@ export const COSTS = {
   synonym: 0.08,
   /** A prefix before the last word, which is unlikely to be unfinished. */
   innerPrefix: 0.55,
-  /** A prefix in the last word. It affects the order, but not the selection. */
-  unfinishedWord: 0.25,
+
   firstTypo: 0.9,
   furtherTypo: 0.4,
   respacing: 0.1,
@@ -18,7 +17,7 @@ export const COSTS = {
   unfinishedFillerWord: 0.9,
   /** Added when a location or filler word precedes the name. */
   leadingContext: 0.5,
-  extraStopWord: 0.15,
+  extraStopWord: 0.25,
   unknownOptionalWord: 0.25,
   unknownWord: 1.2,
 
@@ -28,10 +27,13 @@ export const COSTS = {
   missingStopWord: 0.01,
   missingFirstWord: 0.1,
   onlyGenericWords: 0.4,
+  onlyCategoryWords: 0.2,
 
   wordGap: 0.02,
   wordInversion: 0.12,
   alternativeName: 0.08,
+  /** Higher, or every acronym would win on its first letter. */
+  unfinishedAlternativeName: 0.4,
 
   // Addresses and intersections.
   otherNumberSuffix: 0.1,
@@ -41,6 +43,10 @@ export const COSTS = {
   missingConnector: 0.3,
 
   perDistanceDoubling: 0.09,
+
+  // These order the results, but do not select them.
+  unfinishedWord: 0.25,
+  unfinishedName: 0.12,
 };
 
 export const IMPORTANCE_WEIGHT = 0.6;

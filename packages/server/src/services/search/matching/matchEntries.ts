@@ -24,17 +24,14 @@ export function matchEntries(
     for (const candidate of findCandidates(index, terms, scope)) {
       const { entry, names } = candidate;
       for (const name of names) {
-        const comparison = compareName(terms, name, candidate);
-        if (!comparison) continue;
-        const { cost, isUnfinished, isGuess } = comparison;
-        const nameCost = name === names[0] ? 0 : COSTS.alternativeName;
+        const relevance = compareName(terms, name, candidate);
+        if (!relevance) continue;
         const score =
+          relevance.score +
           computePriorScore(entry, scope.origin) -
-          cost -
-          nameCost -
           spacingCost;
         if (score > (matchesByEntry.get(entry)?.score ?? -Infinity)) {
-          matchesByEntry.set(entry, { entry, score, isUnfinished, isGuess });
+          matchesByEntry.set(entry, { ...relevance, entry, score });
         }
       }
     }

@@ -5,9 +5,10 @@ import type { SearchEntry } from '../searchEntry.ts';
 import { COSTS, IMPORTANCE_WEIGHT } from './costs.ts';
 
 export interface Relevance {
-  /** Higher is better. It treats a prefix of the last word like the whole word. */
+  /** Higher is better. */
   score: number;
-  isUnfinished: boolean;
+  /** The cost of what is still to be typed, which `score` leaves out. */
+  completionCost: number;
   /** The match needs a typo, an ignored word or an unmapped house number. */
   isGuess: boolean;
 }
@@ -35,8 +36,8 @@ export function computePriorScore(
   );
 }
 
-function computeDisplayScore({ score, isUnfinished }: Relevance): number {
-  return score - (isUnfinished ? COSTS.unfinishedWord : 0);
+function computeDisplayScore({ score, completionCost }: Relevance): number {
+  return score - completionCost;
 }
 
 /**

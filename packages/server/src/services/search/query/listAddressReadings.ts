@@ -10,11 +10,12 @@ export interface AddressReading {
   houseNumber: HouseNumber;
   streetTokens: Token[];
   cost: number;
-  /** The suffix may be another word, as in "188 e pender", so only a mapped address counts. */
+  /** The number may be a postcode, or its suffix a direction ("188 e pender"). */
   mustBeMapped: boolean;
 }
 
 const MAX_NUMBER_COUNT = 3;
+const POSTCODE_LENGTH = 5;
 // Captures a number and, without consuming it, what may extend it: "-855", " 1/2", " bis" or " b".
 const NUMBER =
   /(?<![\p{L}\d]|\d[-/])\d+(?:bis|ter|\p{L})?(?![\p{L}\d])(?=((?: ?[-/] ?\d+\p{L}?| \d\/\d| bis| ter|[ -]\p{L})(?![\p{L}\d']))?)/gu;
@@ -57,8 +58,9 @@ export function listAddressReadings({
           if (!houseNumber) return [];
           const extensionWord = extension.trim();
           const mustBeMapped =
-            extensionWord.length === 1 &&
-            lexicon.genericWords.has(extensionWord);
+            (extensionWord.length === 1 &&
+              lexicon.genericWords.has(extensionWord)) ||
+            (match.index > 0 && digits.length >= POSTCODE_LENGTH);
           return readStreet(
             lexicon,
             subject.slice(0, match.index),

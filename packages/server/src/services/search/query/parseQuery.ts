@@ -14,8 +14,9 @@ const MAX_PHRASE_TOKEN_COUNT = 20;
 const SECTION_SEPARATOR = /[,;\n،、]/;
 const LETTER = /\p{L}/u;
 const BARE_HOUSE_NUMBER = /^(?:n[or]?\.?|#)? ?\d{1,4} ?(?:\p{L}|bis)?$/u;
-// Five or more digits, or a British or Canadian outward code, after a word.
-const POSTCODE_START = /(?<=\p{L}.*) (?=\d{5}|[a-z]{1,2}\d[a-z\d]?\b)/u;
+// Five digits after a house number, or a British or Canadian outward code after a word.
+const POSTCODE_START =
+  /(?<=\d.*) (?=\d{5})|(?<=\p{L}.*) (?=[a-z]{1,2}\d[a-z\d]?\b)/u;
 const HASH_UNIT = /# ?\w+ ?-?/;
 
 function extractUnit(

@@ -72,7 +72,7 @@ async function suggestForReading(
   const addressesByStreetId = groupBy(addresses, address => address.streetId);
 
   return streetMatches.flatMap(
-    ({ entry: street, score, isGuess, isUnfinished }) => {
+    ({ entry: street, score, isGuess, completionCost }) => {
       const streetAddresses = addressesByStreetId.get(street.id) ?? [];
       const mappedMatches = matchMappedAddresses(streetAddresses, reading);
       const isEstimate =
@@ -92,7 +92,7 @@ async function suggestForReading(
         score:
           streetScore - match.cost - computeDistanceCost(origin, match.point),
         isGuess: isGuess || isEstimate || reading.cost > 0,
-        isUnfinished,
+        completionCost,
         place: {
           city,
           kind: 'address',

@@ -54,7 +54,7 @@ function suggestForStreets(
           IMPORTANCE_WEIGHT * importance -
           computeDistanceCost(origin, point),
         isGuess: first.isGuess || second.isGuess || cost > 0,
-        isUnfinished: second.isUnfinished,
+        completionCost: second.completionCost,
         place: {
           city,
           kind: 'intersection',
@@ -79,8 +79,11 @@ export function suggestIntersections(
     (token, index) => index > 0 || !isConnector(token)
   );
   if (tokens.length > MAX_TOKEN_COUNT) return [];
+  // A trailing stop word may be the start of a connector.
   const shouldTryEveryWord =
-    allowsMissingConnector && !tokens.some(isConnector);
+    allowsMissingConnector &&
+    !tokens.some(isConnector) &&
+    !lexicon.stopWords.has(tokens.at(-1)?.text ?? '');
 
   const suggestions = tokens.flatMap((token, index) => {
     const firstTokens = tokens.slice(0, index);
