@@ -1,5 +1,4 @@
 // Calls a running development server's /dev routes, and signs riders up on it.
-import { randomUUID } from 'node:crypto';
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { createApiClient } from './apiClient.ts';
 
@@ -52,7 +51,7 @@ interface SignUpOptions {
 export async function signUpRider(
   baseUrl: string,
   {
-    contact = `${randomUUID().slice(0, 8)}@example.com`,
+    contact = `${crypto.randomUUID().slice(0, 8)}@example.com`,
     name = 'Ada Rivera',
     cardToken = 'tok_card',
   }: SignUpOptions = {}
