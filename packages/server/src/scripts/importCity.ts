@@ -4,6 +4,7 @@ import { formatTimeSpan } from '@evenfare/shared/format/time';
 import { Command } from 'commander';
 import { readEnvironment } from '../config/environment.ts';
 import { parseStorageSettings, resolveUserPath } from '../config/settings.ts';
+import { exitWithStartupError } from '../config/startupErrors.ts';
 import { createDatabaseIfMissing } from '../db/createDatabase.ts';
 import { openDatabase } from '../db/database.ts';
 import { migrateDatabase } from '../db/migrate.ts';
@@ -69,4 +70,5 @@ await new Command('npm run city:import --')
   .argument('<file>', 'the city file (see docs/cities.md)')
   .showHelpAfterError()
   .action(runImport)
-  .parseAsync();
+  .parseAsync()
+  .catch(exitWithStartupError);

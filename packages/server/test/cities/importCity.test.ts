@@ -157,13 +157,37 @@ describe('several cities', () => {
   });
 });
 
-test('an extract whose ways name missing nodes is imported', async () => {
-  const map = createTextMap({
+describe('an irregular extract', () => {
+  const definition = {
     origin: { lat: 51.5, lon: -0.002 },
     drawing: 'A----B----C',
-    ways: { AB: STREET, 'BC?': STREET, '??': STREET },
+  };
+  const map = createTextMap({ ...definition, ways: { ABC: STREET } });
+  const trip = { pickup: map.getPlace('A'), destination: map.getPlace('C') };
+
+  test('the remaining parts of clipped roads are routed', async () => {
+    await importTextMap(
+      context,
+      createTextMap({
+        ...definition,
+        ways: { '?AB?BC?': STREET, '??': STREET },
+      })
+    );
+    expect(await fetchDistanceKm(rider.api, trip)).toBe(1);
   });
-  await importTextMap(context, map);
-  const trip = { pickup: map.getPlace('A'), destination: map.getPlace('B') };
-  expect(await fetchDistanceKm(rider.api, trip)).toBe(0.5);
+
+  test('negative ids in descending order are accepted', async () => {
+    const osmXml = map.osmXml.replace(/ (id|ref)="/g, '$&-');
+    await importTextMap(context, { ...map, osmXml });
+    expect(await fetchDistanceKm(rider.api, trip)).toBe(1);
+  });
+
+  test('markup characters in a street name stay text', async () => {
+    const name = 'Ropes & "Sails" <Lane>';
+    const { trialRoute } = await importTextMap(
+      context,
+      createTextMap({ ...definition, ways: { ABC: { ...STREET, name } } })
+    );
+    expect(trialRoute.origin.label).toBe(name);
+  });
 });

@@ -83,11 +83,6 @@ test.each([
     'has no roads',
   ],
   [
-    'with unsorted ids',
-    xml => xml.replace('<node id="1"', '<node id="500"'),
-    'osmium sort',
-  ],
-  [
     'with a node that has no latitude',
     xml => xml.replace(/ lat="[^"]*"/, ''),
     'node 1 has no valid coordinate',

@@ -84,19 +84,22 @@ describe('a turn restriction', async () => {
 describe('a shortcut that is not for cars', async () => {
   const { routeThrough } = await openMap({
     drawing: `
-      A---C---E---G
-      :   :   ~   |
-      B---D---F---H
+      I---A---C---E---G
+      x   :   :   ~   |
+      J---B---D---F---H
     `,
     ways: {
-      ACEGHFDB: STREET,
+      IACEGHFDBJ: STREET,
+      IxJ: STREET,
       AB: { highway: 'footway' },
       CD: { highway: 'service', access: 'no', bus: 'yes' },
       EF: { route: 'ferry', motorcar: 'yes' },
     },
+    nodes: { x: { barrier: 'bollard' } },
   });
 
   test.each([
+    ['a street with a bollard', 'I', 'J'],
     ['a footway', 'A', 'B'],
     ['a bus road', 'C', 'D'],
     ['a ferry', 'E', 'F'],

@@ -60,10 +60,7 @@ export async function importCity(
       );
 
       onProgress?.('routing', 0);
-      await buildRoutingArchive(
-        { mapPath, drivingSide },
-        paths.routingArchivePath
-      );
+      await buildRoutingArchive(mapData, drivingSide, paths.routingArchivePath);
       const trialRoute = await findTrialRoute(
         await getRouter(settings, datasetId),
         trialTrips

@@ -1,4 +1,4 @@
-// An OpenStreetMap extract in memory: the input of the search index and the map tiles.
+// An OpenStreetMap extract in memory: the input of routing, search and the map tiles.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import type { Bounds } from './bounds.ts';
 
@@ -27,6 +27,12 @@ export interface MapMultipolygon {
   polygons: Coordinate[][][];
 }
 
+export interface MapRelation {
+  id: number;
+  tags?: Tags;
+  members: { type: string; ref: number; role: string }[];
+}
+
 /** Holds tagged elements only. */
 export interface MapData {
   /** The bounds of the streets. */
@@ -34,6 +40,7 @@ export interface MapData {
   nodes: MapNode[];
   ways: MapWay[];
   multipolygons: MapMultipolygon[];
+  turnRestrictions: MapRelation[];
 }
 
 export function isClosedWay({ nodeIds }: Pick<MapWay, 'nodeIds'>): boolean {

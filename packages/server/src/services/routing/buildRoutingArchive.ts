@@ -1,16 +1,17 @@
 // Builds Valhalla's routing tiles and packs them into a tar archive. Valhalla
 // memory-maps an archive, so all threads and processes share one copy.
 import { execFile, type ExecFileException } from 'node:child_process';
-import { mkdir, readdir, rm, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { create as createTar } from 'tar';
 import type { CityFile } from '../cities/cityFile.ts';
 import { CityImportError } from '../cities/importError.ts';
-import { isPbfPath } from '../cities/osm/readExtract.ts';
+import type { MapData } from '../cities/mapData.ts';
 import { ROAD_SPEEDS } from './roadSpeeds.ts';
 import { loadValhalla } from './router.ts';
+import { writeRoadNetwork } from './writeRoadNetwork.ts';
 
 const runProgram = promisify(execFile);
 
@@ -48,20 +49,17 @@ async function runTileBuilder(
 }
 
 export async function buildRoutingArchive(
-  { mapPath, drivingSide }: Pick<CityFile, 'mapPath' | 'drivingSide'>,
+  mapData: MapData,
+  drivingSide: CityFile['drivingSide'],
   archivePath: string
 ): Promise<void> {
   const buildDirectory = `${archivePath}.build`;
   const tileDirectory = path.join(buildDirectory, 'tiles');
   const speedsPath = path.join(buildDirectory, 'speeds.json');
-  // The builder detects the format from a lowercase extension only.
-  const inputPath = path.join(
-    buildDirectory,
-    isPbfPath(mapPath) ? 'map.osm.pbf' : 'map.osm'
-  );
+  const inputPath = path.join(buildDirectory, 'roads.osm');
   await mkdir(tileDirectory, { recursive: true });
   await writeFile(speedsPath, JSON.stringify(ROAD_SPEEDS));
-  await symlink(mapPath, inputPath);
+  await writeRoadNetwork(mapData, drivingSide, inputPath);
 
   await runTileBuilder(
     {
@@ -73,8 +71,8 @@ export async function buildRoutingArchive(
         include_pedestrian: false,
         // Motorway ramps keep the motorway class, so that no place snaps to one.
         reclassify_links: false,
-        // With this flag on and no admin database, Valhalla drives on the left.
-        data_processing: { use_admin_db: drivingSide === 'left' },
+        // Takes the driving side from each way's tags.
+        data_processing: { use_admin_db: false },
       },
     },
     inputPath

@@ -12,10 +12,7 @@ import { createRouterConfig } from './valhallaConfig.ts';
 export type Router = Actor;
 
 /** No request has a `date_time`, so results are the same at any hour. */
-export const CAR_COSTING = {
-  costing: 'auto',
-  costing_options: { auto: { exclude_ferries: true } },
-};
+export const CAR_COSTING = { costing: 'auto' };
 
 // Entries are never evicted. The binding keys its native state by the Actor's
 // address, so a new Actor at a freed address would route on the old map.

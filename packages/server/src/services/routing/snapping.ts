@@ -17,7 +17,6 @@ export function createCurbLocation(
     search_filter: {
       max_road_class: 'trunk',
       exclude_tunnel: true,
-      exclude_ferry: true,
       // A pin at a viaduct means the street below it.
       exclude_bridge: !allowsBridge,
     },

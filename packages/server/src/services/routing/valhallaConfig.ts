@@ -103,7 +103,6 @@ export function createRouterConfig(archivePath: string) {
         max_matrix_distance: MAX_MATRIX_DISTANCE_M,
         max_matrix_location_pairs: 2500,
       },
-      allow_hard_exclusions: true,
       max_radius: 200,
       max_reachability: 100,
     },

@@ -6,15 +6,27 @@ import type { MapWay } from '../mapData.ts';
 type NodeRun = Pick<MapWay, 'nodeIds' | 'coordinates'>;
 
 export class NodeStore {
-  private readonly ids: number[] = [];
-  private readonly latitudes: number[] = [];
-  private readonly longitudes: number[] = [];
+  private ids: number[] = [];
+  private latitudes: number[] = [];
+  private longitudes: number[] = [];
 
-  /** Must be called in ascending order of `id`. */
   addNode(id: number, { lat, lon }: Coordinate): void {
     this.ids.push(id);
     this.latitudes.push(lat);
     this.longitudes.push(lon);
+  }
+
+  /** Call once, after the last `addNode` and before `resolveRuns`. */
+  sortById(): void {
+    const { ids, latitudes, longitudes } = this;
+    const sortedIndexes = [...ids.keys()].sort(
+      (a, b) => (ids[a] ?? 0) - (ids[b] ?? 0)
+    );
+    const reorderValues = (values: number[]) =>
+      sortedIndexes.map(index => values[index] ?? 0);
+    this.ids = reorderValues(ids);
+    this.latitudes = reorderValues(latitudes);
+    this.longitudes = reorderValues(longitudes);
   }
 
   /** Splits `nodeIds` at missing nodes, keeping the runs of two or more. */

@@ -1,5 +1,5 @@
 // The elements that the PBF and XML parsers both emit.
-import type { Tags } from '../mapData.ts';
+import type { MapRelation, Tags } from '../mapData.ts';
 
 interface OsmNode {
   type: 'node';
@@ -16,11 +16,8 @@ export interface OsmWay {
   tags?: Tags;
 }
 
-export interface OsmRelation {
+export interface OsmRelation extends MapRelation {
   type: 'relation';
-  id: number;
-  members: { type: string; ref: number; role: string }[];
-  tags?: Tags;
 }
 
 export type OsmElement = OsmNode | OsmWay | OsmRelation;

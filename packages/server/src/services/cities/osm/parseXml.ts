@@ -2,6 +2,10 @@ import { SaxesParser, type SaxesTagPlain } from 'saxes';
 import type { OsmElement, OsmParser } from './osmElement.ts';
 
 function createElement({ name, attributes }: SaxesTagPlain): OsmElement | null {
+  // The JOSM editor keeps deleted elements in the file that it saves.
+  if (attributes.action === 'delete') {
+    return null;
+  }
   const id = Number(attributes.id);
   switch (name) {
     case 'node':

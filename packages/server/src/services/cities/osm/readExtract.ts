@@ -15,10 +15,6 @@ export interface Extract {
   relations: OsmRelation[];
 }
 
-export function isPbfPath(mapPath: string): boolean {
-  return /\.pbf$/i.test(mapPath);
-}
-
 async function* readChunks(
   mapPath: string,
   onProgress: (fraction: number) => void
@@ -64,19 +60,11 @@ export async function readExtract(
     waysById: new Map(),
     relations: [],
   };
-  const lastIdByType = { node: 0, way: 0, relation: 0 };
-  const parseElements = isPbfPath(mapPath) ? parsePbf : parseXml;
+  const parseElements = /\.pbf$/i.test(mapPath) ? parsePbf : parseXml;
   try {
-    await parseElements(readChunks(mapPath, onProgress), element => {
-      // Both NodeStore and Valhalla depend on this order.
-      if (!(element.id > lastIdByType[element.type])) {
-        throw new CityImportError(
-          `The map ${mapPath} is not sorted by unique positive id (at ${element.type} ${element.id}). Run "osmium sort" and "osmium renumber" on it.`
-        );
-      }
-      lastIdByType[element.type] = element.id;
-      addElement(extract, element);
-    });
+    await parseElements(readChunks(mapPath, onProgress), element =>
+      addElement(extract, element)
+    );
   } catch (error) {
     throw error instanceof CityImportError
       ? error
@@ -84,5 +72,6 @@ export async function readExtract(
           `The map ${mapPath} is truncated or corrupt (${describeError(error)}). Download it again.`
         );
   }
+  extract.nodeStore.sortById();
   return extract;
 }

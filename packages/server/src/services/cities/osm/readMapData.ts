@@ -109,5 +109,8 @@ export async function readMapData(
     multipolygons: [...resolveRelations(extract), ...clippedOutlines]
       .map(outline => assembleMultipolygon(outline, roadExtent))
       .filter(({ polygons }) => polygons.length > 0),
+    turnRestrictions: extract.relations.filter(({ tags }) =>
+      tags?.type?.startsWith('restriction')
+    ),
   };
 }
