@@ -151,6 +151,10 @@ export async function createTripMap(
   map.keyboard.disableRotation();
   signal.addEventListener('abort', () => map.remove());
 
+  const { dataset } = map.getContainer();
+  map.on('render', () => (dataset.mapIdle = 'false'));
+  map.on('idle', () => (dataset.mapIdle = 'true'));
+
   const drawFunctions = [
     createCamera(map),
     createRouteLayer(map, window.location.origin + tilePathTemplate),

@@ -1,4 +1,5 @@
 import type { DriverLocation } from '@evenfare/shared/contract/tracking';
+import { isAssignedStatus } from '@evenfare/shared/rules/rideTransitions';
 import { useCarLocationStore } from '../stores/carLocationStore.ts';
 import { useRideStore } from '../stores/rideStore.ts';
 
@@ -7,9 +8,10 @@ import { useRideStore } from '../stores/rideStore.ts';
  * caller re-renders with every position, so call it in a leaf component.
  */
 export function useCarLocation(rideId: string): DriverLocation | null {
-  const hasDriver = useRideStore(state =>
-    Boolean(state.ridesById[rideId]?.driver)
-  );
+  const hasDriver = useRideStore(state => {
+    const ride = state.ridesById[rideId];
+    return ride !== undefined && isAssignedStatus(ride.status);
+  });
   const location = useCarLocationStore(
     state => state.locationsByRideId[rideId] ?? null
   );

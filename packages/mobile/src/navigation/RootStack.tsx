@@ -19,6 +19,7 @@ import { PaymentMethodsScreen } from '../screens/payments/PaymentMethodsScreen.t
 import { ChatScreen } from '../screens/support/ChatScreen.tsx';
 import { ReportScreen } from '../screens/support/ReportScreen.tsx';
 import { SupportScreen } from '../screens/support/SupportScreen.tsx';
+import { LiveTripScreen } from '../screens/trip/LiveTripScreen.tsx';
 import { TripEndScreen } from '../screens/trip/TripEndScreen.tsx';
 import { useReduceMotion } from '../theme/useReduceMotion.ts';
 import { HomeRoute } from './HomeRoute.tsx';
@@ -62,6 +63,7 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
             name="PaymentMethods"
             component={PaymentMethodsScreen}
           />
+          <Stack.Screen name="LiveTrip" component={LiveTripScreen} />
           <Stack.Screen name="TripEnd" component={TripEndScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />

@@ -2,7 +2,6 @@
 // Open rides are saved on the device, so the live trip opens with no network.
 import type { Ride } from '@evenfare/shared/contract/ride';
 import {
-  isAssignedStatus,
   isFinishedStatus,
   isOpenStatus,
 } from '@evenfare/shared/rules/rideTransitions';
@@ -44,44 +43,51 @@ export function selectOpenRides({ ridesById }: RideState): Ride[] {
     .sort((first, second) => getPickupTimeMs(first) - getPickupTimeMs(second));
 }
 
-function updateCarLocation(cachedRide: Ride | undefined, ride: Ride): void {
-  const hasDriverDropped =
-    cachedRide !== undefined &&
-    cachedRide.driverDropCount !== ride.driverDropCount;
-  if (hasDriverDropped || isFinishedStatus(ride.status)) {
-    clearCarLocation(ride.id);
-  }
-  if (ride.location && isAssignedStatus(ride.status)) {
-    recordCarLocation(ride.location);
-  }
+/** Whether `ride` has just ended other than at the rider's request. */
+function hasNewEnding(cachedRide: Ride, ride: Ride): boolean {
+  return (
+    isOpenStatus(cachedRide.status) &&
+    isFinishedStatus(ride.status) &&
+    ride.cancellationCause !== 'rider'
+  );
 }
 
 /** Ignores `ride` if a higher version of it is already cached. */
 export function cacheRide(ride: Ride): void {
-  const { ridesById, pendingEndingIds } = useRideStore.getState();
-  const cachedRide = ridesById[ride.id];
-  if (cachedRide && cachedRide.version > ride.version) return;
+  const state = useRideStore.getState();
+  const cachedRide = state.ridesById[ride.id] ?? ride;
+  if (cachedRide.version > ride.version) return;
 
-  const hasNewEnding =
-    cachedRide !== undefined &&
-    isOpenStatus(cachedRide.status) &&
-    isFinishedStatus(ride.status) &&
-    ride.cancellationCause !== 'rider';
+  // After any other ending, the Safety sheet keeps the position until the
+  // ending is acknowledged.
+  if (
+    cachedRide.driverDropCount !== ride.driverDropCount ||
+    ride.cancellationCause === 'rider'
+  ) {
+    clearCarLocation(ride.id);
+  }
+  if (ride.location) recordCarLocation(ride.location);
 
-  updateCarLocation(cachedRide, ride);
   useRideStore.setState({
     // Unchanged parts keep their identity, so memoized values stay valid.
-    ridesById: { ...ridesById, [ride.id]: replaceEqualDeep(cachedRide, ride) },
-    pendingEndingIds: hasNewEnding
-      ? [...pendingEndingIds, ride.id]
-      : pendingEndingIds,
+    ridesById: {
+      ...state.ridesById,
+      [ride.id]: replaceEqualDeep(cachedRide, ride),
+    },
+    pendingEndingIds: hasNewEnding(cachedRide, ride)
+      ? [...state.pendingEndingIds, ride.id]
+      : state.pendingEndingIds,
   });
 }
 
+/** Does nothing unless the ride has a pending ending. */
 export function acknowledgeRideEnding(rideId: string): void {
-  useRideStore.setState(({ pendingEndingIds }) => ({
+  const { pendingEndingIds } = useRideStore.getState();
+  if (!pendingEndingIds.includes(rideId)) return;
+  clearCarLocation(rideId);
+  useRideStore.setState({
     pendingEndingIds: pendingEndingIds.filter(id => id !== rideId),
-  }));
+  });
 }
 
 export function evictRide(rideId: string): void {

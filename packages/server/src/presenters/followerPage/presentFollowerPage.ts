@@ -43,7 +43,7 @@ function renderLiveTrip(state: FollowerState): Html {
         The map can’t be shown here. The trip’s details still update live.
       </p>
       <div class="map-controls">
-        <button id="recenter" type="button" hidden>Recenter</button>
+        <button id="recenter" type="button" hidden>Recentre</button>
         <p id="map-credit" hidden>© OpenStreetMap contributors</p>
       </div>
     </div>
