@@ -23,7 +23,7 @@ export const OTHER_DRIVER = {
   plate: 'EVN 731',
 };
 
-const NEXT_EVENT_BY_STATUS = {
+export const NEXT_EVENT_BY_STATUS = {
   matching: 'assigned',
   driver_assigned: 'arrived',
   arrived: 'started',

@@ -9,7 +9,7 @@ import type { ServiceContext } from '../context.ts';
 
 const BATCH_SIZE = 50;
 const PUSH_TIMEOUT_MS = 8000;
-// Longer than a delivery can take, so no two servers send one message at once.
+// Several delivery timeouts long, so that a slow send is not claimed again.
 const RETRY_DELAY_S = 30;
 const MAX_ATTEMPT_COUNT = 20;
 
@@ -70,30 +70,46 @@ async function createSender(
       .map(({ token, platform }) =>
         providers.push.sendPush({ token, platform }, content)
       );
-    await pTimeout(Promise.all(deliveries), { milliseconds: PUSH_TIMEOUT_MS });
+    if (deliveries.length > 0) {
+      // Retrying for one invalid token would repeat the message on other devices.
+      await pTimeout(Promise.any(deliveries), {
+        milliseconds: PUSH_TIMEOUT_MS,
+      });
+    }
   };
 }
 
+/** Returns false if the message should be tried again. */
+async function attemptDelivery(
+  { logger }: ServiceContext,
+  sendMessage: MessageSender,
+  message: OutboxMessageRow
+): Promise<boolean> {
+  try {
+    await sendMessage(message);
+    return true;
+  } catch (error) {
+    const isLastAttempt = message.attemptCount + 1 >= MAX_ATTEMPT_COUNT;
+    logger.warn(
+      { err: error, channel: message.channel, isLastAttempt },
+      'Message delivery failed'
+    );
+    return isLastAttempt;
+  }
+}
+
+/** Serves riders concurrently, and each rider's messages in order. */
 async function deliverBatch(
   context: ServiceContext,
   messages: OutboxMessageRow[]
 ): Promise<void> {
-  const sendMessage = await createSender(
-    context,
-    messages.map(({ userId }) => userId)
-  );
+  const userIds = [...new Set(messages.map(({ userId }) => userId))];
+  const sendMessage = await createSender(context, userIds);
   const finishedIds: string[] = [];
-  await pMap(messages, async message => {
-    try {
-      await sendMessage(message);
-      finishedIds.push(message.id);
-    } catch (error) {
-      const isLastAttempt = message.attemptCount + 1 >= MAX_ATTEMPT_COUNT;
-      context.logger.warn(
-        { err: error, channel: message.channel, isLastAttempt },
-        'Message delivery failed'
-      );
-      if (isLastAttempt) {
+  await pMap(userIds, async userId => {
+    const ownMessages = messages.filter(message => message.userId === userId);
+    for (const message of ownMessages) {
+      if (await attemptDelivery(context, sendMessage, message)) {
         finishedIds.push(message.id);
       }
     }

@@ -22,6 +22,7 @@ export function getOwnQuote(
 ): Promise<QuoteRow> {
   return db.Quote.findOne({
     where: { id: quoteId, userId },
+    raw: true,
     transaction,
     rejectOnEmpty: createNotFoundError('quote'),
   });

@@ -15,11 +15,8 @@ export function cancelUnassignedRides(
   return sweepRides(
     context,
     { ...scope, status: UNASSIGNED_STATUSES, endedAt: null },
-    async (ride, transaction) => {
-      if (UNASSIGNED_STATUSES.includes(ride.status)) {
-        await applyCancellation(context, ride, { cause }, transaction);
-      }
-    }
+    (ride, transaction) =>
+      applyCancellation(context, ride, { cause }, transaction)
   );
 }
 

@@ -51,7 +51,7 @@ export async function insertRide(
       reminderDueAt: getReminderDueAt(quote.scheduledFor, now),
       nextDeadlineAt: getAuthorizationDeadline(now),
     },
-    { transaction }
+    { transaction, validate: false }
   );
   await scheduleAuthorization(context, ride, transaction);
   return ride;

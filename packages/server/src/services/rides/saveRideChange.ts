@@ -17,6 +17,7 @@ export async function saveRideChange(
   ride.set(change);
   ride.version += 1;
   ride.nextDeadlineAt = getNextDeadlineAt(ride);
-  await ride.save({ transaction });
+  // The model has no validators, but Sequelize would still visit every column.
+  await ride.save({ transaction, validate: false });
   await publishChange(db, { kind: 'ride', rideId: ride.id }, transaction);
 }
