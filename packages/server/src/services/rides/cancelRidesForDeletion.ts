@@ -7,6 +7,7 @@ import {
   assertFeeAccepted,
   getCancellationFeeCents,
 } from './cancellationFee.ts';
+import { lockOpenRides } from './lockRide.ts';
 
 /**
  * Cancels every ride of a locked user that has not started, and returns their
@@ -18,12 +19,7 @@ export async function cancelRidesForDeletion(
   maxFeeCents: number | null | undefined,
   transaction: Transaction
 ): Promise<string[]> {
-  const openRides = await context.db.Ride.findAll({
-    where: { userId, endedAt: null },
-    order: ['id'],
-    transaction,
-    lock: transaction.LOCK.NO_KEY_UPDATE,
-  });
+  const openRides = await lockOpenRides(context, userId, transaction);
   for (const ride of openRides) {
     await applyDueDeadlines(context, ride, transaction);
   }

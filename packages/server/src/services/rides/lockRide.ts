@@ -20,3 +20,17 @@ export function lockRide(
     rejectOnEmpty: createNotFoundError('ride'),
   });
 }
+
+/** The caller must hold the user's lock, which also keeps new bookings out. */
+export function lockOpenRides(
+  { db }: ServiceContext,
+  userId: string,
+  transaction: Transaction
+): Promise<RideRow[]> {
+  return db.Ride.findAll({
+    where: { userId, endedAt: null },
+    order: ['id'],
+    transaction,
+    lock: transaction.LOCK.NO_KEY_UPDATE,
+  });
+}

@@ -11,6 +11,10 @@ export async function settleAndReloadRide(
   context: ServiceContext,
   ride: OwnRideKey
 ): Promise<RideAttributes> {
-  await settleRideWithin(context, ride.id, SETTLEMENT_TIMEOUT_MS);
-  return getOwnRide(context, ride);
+  const settledRide = await settleRideWithin(
+    context,
+    ride.id,
+    SETTLEMENT_TIMEOUT_MS
+  );
+  return settledRide ?? getOwnRide(context, ride);
 }
