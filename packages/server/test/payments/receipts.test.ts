@@ -1,5 +1,5 @@
 import { computeFare } from '@evenfare/shared/rules/fare';
-import { extractText } from 'unpdf';
+import { extractText, getDocumentProxy } from 'unpdf';
 import { describe, expect, test } from 'vitest';
 import { TEST_CLASSES, TEST_PLACES } from '../support/testCity.ts';
 import { declineRequest, startPaymentScenarios } from './paymentScenarios.ts';
@@ -48,7 +48,7 @@ describe('content', () => {
     expect(text).toContain('Issued by Evenfare Mobility Inc. 1 Harbor Square');
     expect(text).toContain('Tax ID 00-0000000 Rider Ada Rider');
     expect(text).toContain(`Pickup · 1:50 AM ${ride.pickup.label}`);
-    expect(text).toContain(`Drop-off · 3:10 AM ${ride.destination.label}`);
+    expect(text).toContain(`Destination · 3:10 AM ${ride.destination.label}`);
     expect(text).toContain('Charged Visa •••• 4242');
   });
 
@@ -176,23 +176,36 @@ describe('riders’ text', () => {
     expect(text).toContain('km × $1.85');
   });
 
-  test('the longest texts fit on one page', async () => {
+  test('the longest texts stay above the footnotes', async () => {
     const longText = 'Wide Wharf Warehouse '.repeat(15);
     const relabelPlace = place => ({ ...place, label: longText.slice(0, 300) });
     const { pickup, firstStop, secondStop, destination } = TEST_PLACES;
+    const trip = {
+      pickup: relabelPlace(pickup),
+      destination: relabelPlace(destination),
+    };
+    const name = longText.slice(0, 100);
     const { rider, ride } = await createRiderWithRide(
-      'completed',
-      { name: longText.slice(0, 100) },
-      {
-        pickup: relabelPlace(pickup),
-        stops: [firstStop, secondStop].map(relabelPlace),
-        destination: relabelPlace(destination),
-      }
+      'in_trip',
+      { name },
+      trip
     );
+    const stops = [firstStop, secondStop].map(relabelPlace);
+    await scenarios.changeRoute(rider, ride, { ...trip, stops });
+    await scenarios.advanceRide(rider, ride, 'completed');
     await scenarios.sendUpdate(rider, ride, { memo: longText.slice(0, 200) });
     await scenarios.sendRefund(ride, 100);
 
-    expect(await getReceiptText(rider, ride)).toContain('Amount paid');
+    const { body } = await requestReceipt(rider, ride);
+
+    const document = await getDocumentProxy(new Uint8Array(body));
+    const { items } = await (await document.getPage(1)).getTextContent();
+    const getBaselineY = prefix =>
+      items.find(item => item.str.startsWith(prefix)).transform[5];
+    expect(document.numPages).toBe(1);
+    expect(getBaselineY('Amount paid')).toBeGreaterThan(
+      getBaselineY('This all-electric') + 20
+    );
   });
 });
 

@@ -7,7 +7,7 @@ import {
   getTripInstant,
   summarizeRideCharges,
 } from '@evenfare/shared/rules/rideCharges';
-import { listTripPins } from '@evenfare/shared/rules/waypointRoles';
+import { listTripVisits } from '@evenfare/shared/rules/tripVisits';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { VehicleArt } from '../art/VehicleArt.tsx';
@@ -18,19 +18,12 @@ import { Timeline, type TimelineEntry } from '../ui/Timeline.tsx';
 import { getTripBadge } from './getTripBadge.ts';
 
 function buildPlaceEntries(ride: Ride): TimelineEntry[] {
-  return listTripPins(ride).map(({ kind, label }, index) => {
-    const instant = {
-      pickup: getTripInstant(ride),
-      stop: ride.stopsReachedAt[index - 1],
-      destination: ride.status === 'completed' ? ride.endedAt : null,
-    }[kind];
-    return {
-      marker: kind,
-      stopNumber: index,
-      title: label,
-      value: instant ? formatClockTime(instant, ride.utcOffsetMin) : undefined,
-    };
-  });
+  return listTripVisits(ride).map(({ pin, at }, index) => ({
+    marker: pin.kind,
+    stopNumber: index,
+    title: pin.label,
+    value: at ? formatClockTime(at, ride.utcOffsetMin) : undefined,
+  }));
 }
 
 export function TripSummaryCard({ ride }: { ride: Ride }) {

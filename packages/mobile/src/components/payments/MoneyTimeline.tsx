@@ -2,10 +2,9 @@
 // mistaken for a second charge.
 import type { PaymentEvent } from '@evenfare/shared/contract/payments';
 import type { Ride } from '@evenfare/shared/contract/ride';
-import { formatDate } from '@evenfare/shared/format/dates';
+import { formatEventTime } from '@evenfare/shared/format/charges';
 import { formatMoney } from '@evenfare/shared/format/money';
 import { formatPaymentMethod } from '@evenfare/shared/format/paymentMethods';
-import { formatClockTime } from '@evenfare/shared/format/time';
 import { summarizeRideCharges } from '@evenfare/shared/rules/rideCharges';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
@@ -33,12 +32,10 @@ function explainEvent({ kind, isFromHold, paymentMethod }: PaymentEvent) {
 }
 
 function buildEntry(event: PaymentEvent, currency: string): TimelineEntry {
-  const { at, utcOffsetMin } = event;
-  const time = `${formatDate(at, utcOffsetMin)}, ${formatClockTime(at, utcOffsetMin)}`;
   return {
     marker: 'event',
     title: `${formatMoney(event.amountCents, currency)} ${event.kind}`,
-    detail: `${time}\n${explainEvent(event)}`,
+    detail: `${formatEventTime(event)}\n${explainEvent(event)}`,
   };
 }
 

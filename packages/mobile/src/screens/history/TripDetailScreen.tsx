@@ -14,7 +14,7 @@ import { useEmissionsSummary } from '../../hooks/useEmissionsSummary.ts';
 import { useRide } from '../../hooks/useRide.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
-import { PendingTripScreen } from './PendingTripScreen.tsx';
+import { PendingScreen } from '../booking/PendingScreen.tsx';
 import { ReceiptButton } from './ReceiptButton.tsx';
 import { TripActionRows } from './TripActionRows.tsx';
 
@@ -30,7 +30,7 @@ export function TripDetailScreen({
   const emissions = useEmissionsSummary();
 
   if (!ride) {
-    return <PendingTripScreen title={TITLE} error={error} onRetry={refetch} />;
+    return <PendingScreen title={TITLE} error={error} onRetry={refetch} />;
   }
   return (
     <Screen

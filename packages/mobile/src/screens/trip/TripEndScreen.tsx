@@ -14,13 +14,13 @@ import { ErrorText } from '../../components/ui/ErrorText.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { TextArea } from '../../components/ui/TextArea.tsx';
 import { listFailedDebts } from '../../helpers/debts.ts';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.ts';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.ts';
 import { useEmissionsSummary } from '../../hooks/useEmissionsSummary.ts';
 import { useRatingForm } from '../../hooks/useRatingForm.ts';
 import { useRide } from '../../hooks/useRide.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
-import { PendingTripScreen } from '../history/PendingTripScreen.tsx';
+import { PendingScreen } from '../booking/PendingScreen.tsx';
 
 const TITLE = 'Trip complete';
 
@@ -32,17 +32,16 @@ export function TripEndScreen({ navigation, route }: ScreenProps<'TripEnd'>) {
   const form = useRatingForm(rideId);
   const hasUnsentRating = form.stars > 0 && !ride?.rating && !form.isSubmitted;
 
-  useDiscardGuard(hasUnsentRating, {
-    title: 'Leave without rating?',
-    message:
-      'Your rating hasn’t been sent. You can rate this trip later from History.',
-  });
+  useDiscardConfirmation(
+    hasUnsentRating,
+    'Your rating hasn’t been sent. You can rate this trip later from History.'
+  );
   useEffect(() => {
     if (form.isSubmitted) navigation.goBack();
   }, [form.isSubmitted, navigation]);
 
   if (!ride) {
-    return <PendingTripScreen title={TITLE} error={error} onRetry={refetch} />;
+    return <PendingScreen title={TITLE} error={error} onRetry={refetch} />;
   }
 
   const ratingForm = (

@@ -17,6 +17,8 @@ import {
   getTripInstant,
   summarizeRideCharges,
 } from '@evenfare/shared/rules/rideCharges';
+import { listTripVisits } from '@evenfare/shared/rules/tripVisits';
+import { formatWaypointRole } from '@evenfare/shared/rules/waypointRoles';
 import type { Settings } from '../../config/settings.ts';
 import type { UserRow } from '../../db/models/accounts/user.ts';
 import { getUtcOffsetMin } from '../areas/utcOffsets.ts';
@@ -78,37 +80,17 @@ function formatAddress({ label, lat, lon }: Place): string {
 }
 
 function buildWaypoints({ ride, timeZone }: ReceiptSource): ReceiptWaypoint[] {
-  function buildWaypoint(
-    kind: ReceiptWaypoint['kind'],
-    name: string,
-    place: Place,
-    instant: string | null | undefined
-  ): ReceiptWaypoint {
+  return listTripVisits(ride).map(({ pin, at }) => {
+    const name = formatWaypointRole(pin);
     const time =
-      instant &&
-      formatClockTime(instant, getUtcOffsetMin(timeZone, new Date(instant)));
+      at && formatClockTime(at, getUtcOffsetMin(timeZone, new Date(at)));
     return {
-      kind,
+      kind: pin.kind,
       caption: time ? `${name} · ${time}` : name,
-      address: formatAddress(place),
-      coordinate: place,
+      address: formatAddress(pin),
+      coordinate: pin,
     };
-  }
-
-  const pickupAt = ride.startedAt ?? ride.scheduledFor;
-  const dropOffAt = ride.status === 'completed' ? ride.endedAt : null;
-  return [
-    buildWaypoint('pickup', 'Pickup', ride.pickup, pickupAt),
-    ...ride.stops.map((stop, index) =>
-      buildWaypoint(
-        'stop',
-        `Stop ${index + 1}`,
-        stop,
-        ride.stopsReachedAt[index]
-      )
-    ),
-    buildWaypoint('destination', 'Drop-off', ride.destination, dropOffAt),
-  ];
+  });
 }
 
 function buildFootnotes({ ride, timeZone, settings }: ReceiptSource): string[] {

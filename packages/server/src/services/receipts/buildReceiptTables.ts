@@ -3,12 +3,11 @@ import type { FareLine } from '@evenfare/shared/contract/quotes';
 import type { Ride } from '@evenfare/shared/contract/ride';
 import type { Rates } from '@evenfare/shared/contract/vehicles';
 import type { PaymentEvent } from '@evenfare/shared/contract/payments';
-import { formatDate } from '@evenfare/shared/format/dates';
+import { formatEventTime } from '@evenfare/shared/format/charges';
 import { FARE_LINE_LABELS } from '@evenfare/shared/format/labels';
 import { formatCount } from '@evenfare/shared/format/measures';
 import { formatMoney } from '@evenfare/shared/format/money';
 import { formatPaymentMethod } from '@evenfare/shared/format/paymentMethods';
-import { formatClockTime } from '@evenfare/shared/format/time';
 import type { RideCharges } from '@evenfare/shared/rules/rideCharges';
 import type { ReceiptLine, ReceiptTable } from './receipt.ts';
 import { convertToPrintable } from './receiptFonts.ts';
@@ -54,8 +53,9 @@ export function buildFareTable(ride: Ride, rates: Rates): ReceiptTable {
   };
 }
 
-function describeEvent({ at, utcOffsetMin, paymentMethod }: PaymentEvent) {
-  const time = `${formatDate(at, utcOffsetMin)}, ${formatClockTime(at, utcOffsetMin)}`;
+function describeEvent(event: PaymentEvent): string {
+  const { paymentMethod } = event;
+  const time = formatEventTime(event);
   if (!paymentMethod) {
     return time;
   }

@@ -17,6 +17,15 @@ const TEXT_STYLES = {
   marker: { font: 'strong', size: 6.5, color: COLORS.onFill },
 };
 
+// Parsing these OpenType features triples a receipt's CPU time, and `calt` turns
+// "->" into an arrow. fontkit accepts this object form; pdfkit's types omit it.
+const SHAPING_DISABLED = Object.fromEntries(
+  ['calt', 'ccmp', 'dnom', 'frac', 'kern', 'locl', 'mark', 'mkmk', 'numr'].map(
+    tag => [tag, false]
+  )
+) as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+const COMBINING_MARK = /\p{M}/u;
+
 interface TextBox {
   x: number;
   y: number;
@@ -41,6 +50,7 @@ export function drawText(
     lineGap: LINE_GAP,
     height: lineHeight * maxLineCount,
     ellipsis: true,
+    features: COMBINING_MARK.test(text) ? undefined : SHAPING_DISABLED,
   });
   return document.y;
 }

@@ -15,11 +15,13 @@ const WIDTH = 499;
 const FULL_WIDTH = { x: LEFT, width: WIDTH };
 const TOP = 40;
 const FOOTNOTES_Y = 768;
-const SECTION_GAP = 18;
+const SECTION_GAP = 20;
+const COMPACT_SECTION_GAP = 12;
 const HEADING_HEIGHT = 16;
 const MARK_SIZE = 32;
 const SUMMARY_HEIGHT = 72;
 const ROUTE_SIZE = { width: 190, height: 160 };
+const TOTAL_ADDRESS_LINE_COUNT = 9;
 const TABLE_LINE_HEIGHT = 17;
 
 function drawRule(document: Document, y: number): void {
@@ -103,7 +105,9 @@ function drawTrip(document: Document, receipt: Receipt, y: number): number {
   const { waypoints } = receipt;
   const markerX = LEFT + 5;
   const box = { x: LEFT + 20, width: WIDTH - ROUTE_SIZE.width - 36 };
-  const maxAddressLineCount = Math.floor(10 / waypoints.length);
+  const maxAddressLineCount = Math.floor(
+    TOTAL_ADDRESS_LINE_COUNT / waypoints.length
+  );
 
   drawText(document, 'Trip', { ...FULL_WIDTH, y, style: 'heading' });
   let waypointY = y + HEADING_HEIGHT + 2;
@@ -178,15 +182,17 @@ export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
   }
   document.lineCap('round').lineJoin('round');
 
+  const isCompact = receipt.memo !== null && receipt.waypoints.length > 2;
+  const gap = isCompact ? COMPACT_SECTION_GAP : SECTION_GAP;
   let y = drawHeader(document, receipt, TOP);
-  y = drawSummary(document, receipt, y + SECTION_GAP);
-  y = drawParties(document, receipt, y + SECTION_GAP);
+  y = drawSummary(document, receipt, y + gap);
+  y = drawParties(document, receipt, y + gap);
   if (receipt.memo) {
-    y = drawMemo(document, receipt.memo, y + SECTION_GAP);
+    y = drawMemo(document, receipt.memo, y + gap);
   }
-  y = drawTrip(document, receipt, y + SECTION_GAP);
+  y = drawTrip(document, receipt, y + gap);
   for (const table of receipt.tables) {
-    y = drawTable(document, table, y + SECTION_GAP);
+    y = drawTable(document, table, y + gap);
   }
   drawFootnotes(document, receipt.footnotes);
 
