@@ -96,3 +96,9 @@ export async function loadCityIndexes(
     })
   );
 }
+
+export function loadActiveCityIndexes(
+  context: ServiceContext
+): Promise<CityIndex[]> {
+  return loadCityIndexes(context, area => area.active);
+}

@@ -2,7 +2,7 @@
 import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { ServiceContext } from '../context.ts';
-import { loadCityIndexes } from './cityIndex.ts';
+import { loadActiveCityIndexes, type CityIndex } from './cityIndex.ts';
 import { deduplicateBy } from './collections.ts';
 import { describeDistinctPlaces } from './describePlace.ts';
 import { COSTS } from './matching/costs.ts';
@@ -60,46 +60,63 @@ function formatPlaceKey({ place: { kind, label, point } }: Suggestion): string {
   return [kind === 'intersection' ? kind : label, point.lat, point.lon].join();
 }
 
-/** A place in another city is a guess if something nearby matches too. */
-function demoteDistantPlaces(
-  suggestions: Suggestion[],
-  position: Coordinate | null
-): Suggestion[] {
-  const isNearby = ({ place }: Suggestion) =>
-    !position ||
-    computeDistanceM(position, place.point) <= MAX_NEARBY_DISTANCE_M;
-  if (!suggestions.some(isNearby)) return suggestions;
-  return suggestions.map(suggestion =>
-    isNearby(suggestion) ? suggestion : { ...suggestion, isGuess: true }
-  );
+function isDistant({ area }: CityIndex, position: Coordinate): boolean {
+  return computeDistanceM(position, area.center) > MAX_NEARBY_DISTANCE_M;
 }
 
-/** Without `position`, nearness is measured from the center of each city. */
+/** The center of a city stands in for a rider who has no position, or names it from afar. */
+function chooseOrigin(
+  city: CityIndex,
+  text: string,
+  position: Coordinate | null
+): Coordinate {
+  if (!position) return city.area.center;
+  const words = city.lexicon.tokenize(text);
+  const isNamed = city.lexicon
+    .tokenize(city.area.name)
+    .every(word => words.includes(word));
+  return isNamed && isDistant(city, position) ? city.area.center : position;
+}
+
+/** A match in a distant city is a guess if a nearby city has one too. */
+async function searchCities(searches: CitySearch[]): Promise<Suggestion[]> {
+  const nearby: Suggestion[] = [];
+  const distant: Suggestion[] = [];
+  for (const search of searches) {
+    const suggestions = isDistant(search.city, search.origin)
+      ? distant
+      : nearby;
+    suggestions.push(...(await searchCity(search)));
+  }
+  return nearby.length > 0
+    ? [
+        ...nearby,
+        ...distant.map(suggestion => ({ ...suggestion, isGuess: true })),
+      ]
+    : distant;
+}
+
 export async function searchPlaces(
   context: ServiceContext,
   text: string,
   position: Coordinate | null
 ): Promise<PlaceResult[]> {
-  const cities = await loadCityIndexes(context, area => area.active);
-  const suggestionsByCity = await Promise.all(
-    cities.map(city =>
-      searchCity({
-        ...parseQuery(text, city.lexicon),
-        db: context.db,
-        city,
-        origin: position ?? city.area.center,
-        allowsUnknownWord: false,
-      })
-    )
+  const cities = await loadActiveCityIndexes(context);
+  const suggestions = await searchCities(
+    cities.map(city => ({
+      ...parseQuery(text, city.lexicon),
+      db: context.db,
+      city,
+      origin: chooseOrigin(city, text, position),
+      allowsUnknownWord: false,
+    }))
   );
-  const suggestions = deduplicateBy(
-    demoteDistantPlaces(suggestionsByCity.flat(), position).sort(
-      (a, b) => b.score - a.score
-    ),
+  const distinctSuggestions = deduplicateBy(
+    suggestions.sort((a, b) => b.score - a.score),
     formatPlaceKey
   );
   const bestSuggestions = removeWeakGuesses(
-    selectBest(suggestions, RESULT_COUNT)
+    selectBest(distinctSuggestions, RESULT_COUNT)
   );
   return describeDistinctPlaces(bestSuggestions.map(({ place }) => place));
 }

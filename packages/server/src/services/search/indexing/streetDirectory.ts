@@ -99,7 +99,7 @@ export class StreetDirectory {
     return street;
   }
 
-  /** Accepts a missing or an extra word: "Howe" or "Howe St. Vancouver". */
+  /** Accepts missing, extra or reordered words: "Howe", "Howe St. Vancouver". */
   private findSimilarStreet(
     words: string[],
     point: Coordinate

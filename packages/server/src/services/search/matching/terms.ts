@@ -29,6 +29,7 @@ export interface Term extends Token, WordLookup {
 
 /** A shorter first part splits only a word that is otherwise unknown. */
 const MIN_SPLIT_HEAD_LENGTH = 3;
+const MIN_MISTYPED_SPLIT_PART_LENGTH = 4;
 const MAX_SPLIT_PART_COUNT = 4;
 const MAX_RESPACING_COUNT = 8;
 
@@ -67,9 +68,8 @@ function listSplits(
 ): Token[][] {
   const { text, mayBeUnfinished } = token;
   const splits: Token[][] = [];
-  const minHeadLength = vocabulary.hasSpelling(text, mayBeUnfinished)
-    ? MIN_SPLIT_HEAD_LENGTH
-    : 1;
+  const isKnown = vocabulary.hasSpelling(text, mayBeUnfinished);
+  const minHeadLength = isKnown ? MIN_SPLIT_HEAD_LENGTH : 1;
   for (let length = minHeadLength; length < text.length; length++) {
     const head: Token = {
       ...token,
@@ -85,7 +85,15 @@ function listSplits(
     if (isInsideNumber || !vocabulary.hasSpelling(head.text, false)) continue;
     if (vocabulary.hasSpelling(tail.text, mayBeUnfinished)) {
       splits.push([head, tail]);
-    } else if (maxPartCount > 2) {
+      continue;
+    }
+    const allowsTypo =
+      !isKnown &&
+      Math.min(length, tail.text.length) >= MIN_MISTYPED_SPLIT_PART_LENGTH;
+    if (allowsTypo && vocabulary.lookUpWord(tail.text).matches.size > 0) {
+      splits.push([head, tail]);
+    }
+    if (maxPartCount > 2) {
       splits.push(
         ...listSplits(vocabulary, tail, maxPartCount - 1).map(parts => [
           head,

@@ -16,7 +16,7 @@ const LETTER = /\p{L}/u;
 const BARE_HOUSE_NUMBER = /^(?:n[or]?\.?|#)? ?\d{1,4} ?(?:\p{L}|bis)?$/u;
 // Five digits after a house number, or a British or Canadian outward code after a word.
 const POSTCODE_START =
-  /(?<=\d.*) (?=\d{5})|(?<=\p{L}.*) (?=[a-z]{1,2}\d[a-z\d]?\b)/u;
+  /(?<=\b\d+[a-z]?\b.*) (?=\d{5})|(?<=\p{L}.*) (?=[a-z]{1,2}\d[a-z\d]?\b)/u;
 const HASH_UNIT = /# ?\w+ ?-?/;
 
 function extractUnit(

@@ -40,12 +40,17 @@ function matchMappedAddresses(
   if (exact) return [{ houseNumber, point: exact, cost: 0 }];
   if (mustBeMapped) return [];
   const cost = COSTS.otherNumberSuffix;
-  // "12B" keeps its suffix at the position of 12, and "12" offers 12A and 12B.
-  return houseNumber.suffix
-    ? sameNumber.slice(0, 1).map(point => ({ houseNumber, point, cost }))
-    : sameNumber
-        .slice(0, MAX_OTHER_SUFFIX_COUNT)
-        .map(address => ({ houseNumber: address, point: address, cost }));
+  // "12" offers 12A and 12B, and an unmapped "12C" takes the position of one of them.
+  const completions = sameNumber
+    .filter(({ suffix }) => suffix.startsWith(houseNumber.suffix))
+    .slice(0, MAX_OTHER_SUFFIX_COUNT);
+  return completions.length > 0
+    ? completions.map(address => ({
+        houseNumber: address,
+        point: address,
+        cost,
+      }))
+    : sameNumber.slice(0, 1).map(point => ({ houseNumber, point, cost }));
 }
 
 async function suggestForReading(

@@ -15,6 +15,8 @@ const NUMBER_FIRST_COUNTRIES = new Set(
 /** Here "402-855" and "402/855" mean unit 402 at number 855. */
 const UNIT_FIRST_COUNTRIES = new Set(['AU', 'CA', 'NZ']);
 const MAX_RANGE_SPAN = 40;
+// Chinese and Japanese for "number", which would pass for a suffix.
+const NUMBER_MARKER = /[号號番]$/;
 const NUMBER_PAIR = /^(\d{1,6}) ?([-/]) ?(\d{1,6})$/;
 const HOUSE_NUMBER =
   /(?<!\d)(\d{1,6})(?!\d)(?: ?(\d\/\d|bis|ter|quater|\p{L})(?![\p{L}\d]))?/gu;
@@ -44,6 +46,7 @@ export function parseHouseNumbers(
   country: string
 ): HouseNumber[] {
   return foldText(text)
+    .replace(NUMBER_MARKER, '')
     .split(/^[\d, ]+$/.test(text) ? ',' : ';')
     .flatMap(value => parseValue(value.trim(), country));
 }

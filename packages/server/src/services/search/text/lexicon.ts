@@ -79,16 +79,13 @@ export class Lexicon {
     return [...new Set([word, singular, ...synonyms, ...ordinals])];
   }
 
-  /** The same sorted words for "W 12th Ave" and "Twelfth Avenue West". */
+  /** The same words for "W 12th Ave" and "West Twelfth Avenue". */
   listCanonicalWords(name: string): string[] {
     // The second lookup unites groups that share an abbreviation: saint, st, street.
-    return this.tokenize(name)
-      .map(
-        word =>
-          this.findNumeral(word) ??
-          this.abbreviateWord(this.abbreviateWord(word))
-      )
-      .sort();
+    return this.tokenize(name).map(
+      word =>
+        this.findNumeral(word) ?? this.abbreviateWord(this.abbreviateWord(word))
+    );
   }
 
   /** English words apply in every city, because the app is in English. */

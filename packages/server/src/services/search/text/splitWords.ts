@@ -25,6 +25,7 @@ const OPTIONAL_MARK =
   /(?=\p{M})[\p{sc=Inherited}\p{sc=Hebrew}\p{sc=Arabic}]|\p{Cf}/gu;
 const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
 const APOSTROPHE = /[’‘ʼʻ`´]/g;
+const VULGAR_FRACTION = / ?([¼½¾])/g;
 const POSSESSIVE = /(?<=[\p{L}\d]{2})'s\b/gu;
 const DOTTED_INITIALS = /\b[a-z](?:\.[a-z]\b)+/g;
 const CONJUNCTION_SYMBOL = /[&+@]|(?<!\d)\/|\/(?!\d)/g;
@@ -40,6 +41,7 @@ const WORD = /[\p{L}\p{N}\p{M}]+|&/gu;
 export function foldText(text: string): string {
   return text
     .replace(APOSTROPHE, "'")
+    .replace(VULGAR_FRACTION, ' $1')
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARK, '')
