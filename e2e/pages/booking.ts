@@ -1,5 +1,13 @@
-// Drives the booking flow as a rider does. Each function takes the app's page.
+// Drives the booking flow as a rider does.
+import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { convertToWallClock } from '@evenfare/shared/rules/localTime';
 import { expect } from '@playwright/test';
+
+export const OUTSIDE_COORDINATE = { lat: 35.68, lon: 139.76 };
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
 
 /** `name` is "Pickup", "Stop 1", "Stop 2" or "Destination". */
 export function getWaypointField(page, name) {
@@ -91,4 +99,16 @@ export async function dragMap(page) {
   await page.mouse.down();
   await page.mouse.move(x + 60, 140, { steps: 4 });
   await page.mouse.up();
+}
+
+/** The demo town's wall-clock time `seconds` from now, as `YYYY-MM-DDTHH:mm`. */
+export async function getWallClockAfter(backend, rider, seconds) {
+  const { items } = await rider.callApi(endpoints.listAreas, {});
+  const instant = await backend.getInstantAfter(seconds);
+  return convertToWallClock(Date.parse(instant), items[0].utcOffsets);
+}
+
+export async function listOpenRides(rider) {
+  const query = { scope: 'open' };
+  return (await rider.callApi(endpoints.listRides, { query })).items;
 }

@@ -1,11 +1,14 @@
 // The read-only rows of the route box. Pressing them edits the route.
 import type { Trip } from '@evenfare/shared/contract/places';
-import { listTripPins } from '@evenfare/shared/rules/waypointRoles';
+import { formatWaypointRole, listTripPins } from '@evenfare/shared/rules/waypointRoles';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { Touchable } from '../ui/Touchable.tsx';
 import { WaypointMarker } from '../ui/WaypointMarker.tsx';
+
+const ROW_KINDS = ['pickup', 'stop', 'destination'] as const;
 
 interface RouteSummaryProps {
   trip: Trip;
@@ -20,30 +23,24 @@ export function RouteSummary({
   onPress,
 }: RouteSummaryProps) {
   const styles = useStyles();
+  const pins = listTripPins(trip);
+  // The stops share a row, which leaves more of the map in view.
+  const rows = ROW_KINDS.map(rowKind => pins.filter(({ kind }) => kind === rowKind)).filter(rowPins => rowPins.length > 0);
+
   return (
-    <Touchable
-      accessibilityHint="Edits the route"
-      onPress={() => onPress()}
-      style={styles.summary}
-    >
-      {listTripPins(trip).map((pin, index) => (
-        <View key={index} style={[styles.row, index > 0 && styles.ruled]}>
-          <WaypointMarker {...pin} />
-          <AppText
-            variant="control"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-            style={styles.label}
-          >
-            {pin.label}
-          </AppText>
-          {pin.kind === 'destination' && arrivalTime !== null && (
-            <AppText
-              variant="caption"
-              color="muted"
-              maxFontSizeMultiplier={1.2}
-              isTabular
-            >
+    <Touchable accessibilityHint="Edits the route" onPress={() => onPress()} style={styles.summary}>
+      {rows.map((rowPins, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, rowIndex > 0 && styles.ruled]}>
+          {rowPins.map(pin => (
+            <Fragment key={formatWaypointRole(pin)}>
+              <WaypointMarker {...pin} />
+              <AppText variant="control" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
+                {pin.label}
+              </AppText>
+            </Fragment>
+          ))}
+          {rowIndex === rows.length - 1 && arrivalTime !== null && (
+            <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2} isTabular>
               {`~${arrivalTime}`}
             </AppText>
           )}

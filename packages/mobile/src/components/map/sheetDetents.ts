@@ -20,7 +20,7 @@ export const SEARCH_RESULTS_DETENTS: SheetDetents = {
   initialIndex: 2,
 };
 export const ROUTE_REVIEW_DETENTS: SheetDetents = {
-  fractions: [0.2, 0.4, 0.75],
+  fractions: [0.2, 0.3, 0.75],
   initialIndex: 1,
 };
 export const PIN_DETENTS: SheetDetents = { ...SEARCH_DETENTS, initialIndex: 0 };

@@ -1,9 +1,11 @@
 // The sheet of Home: the search field, notices, open rides and the rider's places.
 import type { Ride } from '@evenfare/shared/contract/ride';
+import { formatDayAndTime } from '@evenfare/shared/format/dates';
+import { RIDE_STATUS_LABELS } from '@evenfare/shared/format/labels';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { OpenRideCard } from '../../../components/booking/OpenRideCard.tsx';
 import { PendingBookingBanner } from '../../../components/booking/PendingBookingBanner.tsx';
+import { RideLinkCard } from '../../../components/booking/RideLinkCard.tsx';
 import { HoldFailedBanner } from '../../../components/payments/HoldFailedBanner.tsx';
 import { OwingBanner } from '../../../components/payments/OwingBanner.tsx';
 import { SearchFieldButton } from '../../../components/ui/SearchFieldButton.tsx';
@@ -14,6 +16,7 @@ import type { BookingFlow } from '../../../hooks/booking/useBookingFlow.ts';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.ts';
 import { useOpenRides } from '../../../hooks/useOpenRides.ts';
 import { useServerNow } from '../../../hooks/useServerNow.ts';
+import { updateBookingDraft } from '../../../stores/bookingDraftStore.ts';
 import { createStylesHook } from '../../../theme/createStylesHook.ts';
 import { HomeAndWorkCells } from '../places/HomeAndWorkCells.tsx';
 import { StarredAndRecentPlaces } from '../places/StarredAndRecentPlaces.tsx';
@@ -35,12 +38,20 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
   const upcomingRides = rides.filter(ride => ride.status === 'scheduled');
   const openPaymentMethods = () => navigation.navigate('PaymentMethods');
 
+  function searchDestination() {
+    flow.openRouteEntry(flow.editor.waypoints.length - 1);
+  }
+
+  function planRide() {
+    updateBookingDraft({ isScheduling: true });
+    searchDestination();
+  }
+
   function renderRideCard(ride: Ride) {
-    return (
-      <OpenRideCard
-        key={ride.id}
-        ride={ride}
-        nowMs={nowMs}
+    const upcomingTime = ride.status === 'scheduled' ? ride.scheduledFor : null;
+    return ( <RideLinkCard key={ride.id} bodyStyle={ride.bodyStyle}
+      title={upcomingTime === null ? RIDE_STATUS_LABELS[ride.status] : formatDayAndTime(upcomingTime, ride.utcOffsetMin, nowMs)}
+      detail={`To ${ride.destination.label}`} isLive={upcomingTime === null}
         onPress={() =>
           navigation.navigate(getRideRouteName(ride), { rideId: ride.id })
         }
@@ -52,7 +63,7 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
     <View style={styles.content}>
       <SearchFieldButton
         label="Where to?"
-        onPress={() => flow.openRouteEntry(flow.editor.waypoints.length - 1)}
+        onPress={searchDestination}
       />
       {isBookingPending && <PendingBookingBanner />}
       {liveRides.map(renderRideCard)}
@@ -74,6 +85,7 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
         </View>
       )}
       <StarredAndRecentPlaces onSelect={flow.selectDestination} />
+{upcomingRides.length === 0 && <RideLinkCard bodyStyle="fastback" title="Plan a ride" detail="Up to 7 days ahead, at the same fixed fare." onPress={planRide} />}
     </View>
   );
 }

@@ -1,7 +1,5 @@
-// A live or upcoming ride on Home.
-import type { Ride } from '@evenfare/shared/contract/ride';
-import { formatDayAndTime } from '@evenfare/shared/format/dates';
-import { RIDE_STATUS_LABELS } from '@evenfare/shared/format/labels';
+// A card on Home that leads to a ride, or to planning one.
+import type { BodyStyle } from '@evenfare/shared/contract/vehicles';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
@@ -11,29 +9,26 @@ import { Card } from '../ui/Card.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { Touchable } from '../ui/Touchable.tsx';
 
-interface OpenRideCardProps {
-  ride: Ride;
-  nowMs: number;
+interface RideLinkCardProps {
+  bodyStyle: BodyStyle;
+  title: string;
+  detail: string;
+  isLive?: boolean;
   onPress: () => void;
 }
 
-export function OpenRideCard({ ride, nowMs, onPress }: OpenRideCardProps) {
+export function RideLinkCard({ bodyStyle, title, detail, isLive = false, onPress }: RideLinkCardProps) {
   const styles = useStyles();
-  const upcomingTime = ride.status === 'scheduled' ? ride.scheduledFor : null;
   return (
     <Touchable onPress={() => onPress()}>
-      <Card style={[styles.card, upcomingTime === null && styles.live]}>
+      <Card style={[styles.card, isLive && styles.live]}>
         <View aria-hidden>
-          <VehicleArt bodyStyle={ride.bodyStyle} width={56} />
+          <VehicleArt bodyStyle={bodyStyle} width={64} />
         </View>
         <View style={styles.description}>
-          <AppText variant="strong">
-            {upcomingTime === null
-              ? RIDE_STATUS_LABELS[ride.status]
-              : formatDayAndTime(upcomingTime, ride.utcOffsetMin, nowMs)}
-          </AppText>
-          <AppText variant="detail" color="muted" numberOfLines={1}>
-            {`To ${ride.destination.label}`}
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="detail" color="muted" numberOfLines={2}>
+            {detail}
           </AppText>
         </View>
         <Icon icon={ChevronRight} size={18} color="outline" />

@@ -1,0 +1,22 @@
+import {
+  addStop,
+  getButton,
+  getWaypointField,
+  openVehicleChoice,
+} from '../pages/booking.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { openApp } from '../support/openApp.ts';
+
+test('a route with two stops cannot take a third', async ({ page, rider }) => {
+  await openApp(page, rider);
+  await openVehicleChoice(page);
+  await getButton(page, 'Back').click();
+
+  await addStop(page, 1, 'Union Station');
+  await addStop(page, 2, 'Clipper Stadium');
+  await expect(getWaypointField(page, 'Stop 2')).toHaveValue('Clipper Stadium');
+  await expect(getButton(page, 'Add stop')).toBeDisabled();
+
+  await getButton(page, 'Remove stop 1').click();
+  await expect(getButton(page, 'Add stop')).toBeEnabled();
+});

@@ -1,0 +1,26 @@
+import {
+  fillWaypoint,
+  getButton,
+  getConfirmButton,
+  openRouteEntry,
+  OUTSIDE_COORDINATE,
+} from '../pages/booking.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { openApp } from '../support/openApp.ts';
+
+test('a pickup outside every area cannot be confirmed until it is changed', async ({
+  page,
+  rider,
+}) => {
+  await openApp(page, rider, { coordinate: OUTSIDE_COORDINATE });
+  await expect(page.getByText('Not available here yet')).toBeVisible();
+
+  await openRouteEntry(page);
+  await fillWaypoint(page, 'Destination', 'Union Station');
+  await expect(getConfirmButton(page)).toBeDisabled();
+  await expect(page.getByText('Not available here yet')).toBeVisible();
+
+  await getButton(page, 'Change pickup').click();
+  await fillWaypoint(page, 'Pickup', 'Clipper Stadium');
+  await expect(getConfirmButton(page)).toBeEnabled();
+});

@@ -1,0 +1,319 @@
+import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import {
+  buildAssignedRide,
+  buildRide,
+  getInstantAfter,
+} from '../support/buildRide.ts';
+import { FakeHttpError } from '../support/fakeApi.ts';
+import { advanceTime, navigateTo } from '../support/launchApp.tsx';
+import {
+  createBookingBackend,
+  failFirstRequest,
+  fillWaypoint,
+  flushQueries,
+  listBodies,
+  openHome,
+  openVehicleChoice,
+  PLACES,
+  pressAndFlush,
+  typeInField,
+} from './bookingBackend.ts';
+
+const POSITION = { lat: 41.5, lon: -71.3 };
+
+let backend;
+
+function getMap() {
+  return screen.getByTestId('map');
+}
+
+function setLocationResult(result) {
+  backend.ports.location.getCurrentPosition.mockResolvedValue(result);
+}
+
+function setPosition(coordinate, accuracyM = 10) {
+  setLocationResult({ status: 'located', coordinate, accuracyM });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-03-10T14:00:00Z') });
+  backend = createBookingBackend();
+});
+
+describe('the pickup', () => {
+  it.each([
+    ['denied', { status: 'denied' }, 'Location is off'],
+    ['timed out', { status: 'timeout' }, 'Confirm your pickup'],
+    [
+      'good to 2 km',
+      { status: 'located', coordinate: POSITION, accuracyM: 2000 },
+      'Confirm your pickup',
+    ],
+  ])('is asked for when the position is %s', async (_name, result, title) => {
+    setLocationResult(result);
+    await openHome(backend);
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    await pressAndFlush(/^Home/);
+
+    expect(screen.getByPlaceholderText('Where from?')).toBeOnTheScreen();
+    expect(listBodies(backend, endpoints.createQuote)).toEqual([]);
+  });
+
+  it('centers Home once it is entered by hand', async () => {
+    setLocationResult({ status: 'denied' });
+    await openHome(backend);
+    await pressAndFlush('Enter pickup');
+    await fillWaypoint('Pickup', PLACES.hotel);
+
+    expect(screen.getByLabelText('Pickup: Grand Hotel')).toBeOnTheScreen();
+    expect(getMap().props.camera.center).toMatchObject(PLACES.hotel);
+  });
+
+  it('ignores jitter in the position', async () => {
+    await openHome(backend);
+    setPosition({ ...POSITION, lat: 41.50005 });
+    await advanceTime(31_000);
+    await flushQueries();
+
+    expect(backend.ports.location.getCurrentPosition).toHaveBeenCalledTimes(2);
+    expect(getMap().props.camera.center).toMatchObject(POSITION);
+  });
+
+  it('stays put on Vehicle choice while the phone moves', async () => {
+    await openVehicleChoice(backend);
+    setPosition(PLACES.hotel);
+    await advanceTime(31_000);
+    await flushQueries();
+
+    expect(listBodies(backend, endpoints.createQuote)).toMatchObject([
+      { pickup: POSITION },
+    ]);
+  });
+
+  it('takes the pin’s coordinate only after the map has stopped', async () => {
+    const center = { lat: 41.503, lon: -71.302 };
+    setPosition(POSITION, 2000);
+    await openHome(backend);
+    await pressAndFlush('Set pickup on map');
+    fireEvent(getMap(), 'userPan');
+    expect(
+      screen.getByRole('button', { name: 'Set pickup here' })
+    ).toBeDisabled();
+    fireEvent(getMap(), 'centerChange', center);
+    await flushQueries();
+    await pressAndFlush('Set pickup here');
+    await pressAndFlush(/^Home/);
+
+    expect(listBodies(backend, endpoints.createQuote)).toMatchObject([
+      { pickup: center },
+    ]);
+  });
+});
+
+describe('nearby cars', () => {
+  it('keep their markers over ten polls, one of which fails', async () => {
+    const carIds = Array.from({ length: 20 }, (_item, index) => `car-${index}`);
+    const countPolls = () =>
+      backend.api.listRequests(endpoints.listNearbyVehicles).length;
+    backend.api.setResponse(endpoints.listNearbyVehicles, () => {
+      if (countPolls() === 5)
+        throw new FakeHttpError(429, { code: 'rate_limited', message: '' });
+      return {
+        items: carIds.map(id => ({ id, ...POSITION, heading: countPolls() })),
+      };
+    });
+    const renderMap = jest.spyOn(backend.ports, 'MapView');
+    await openHome(backend);
+    const map = getMap();
+    const initialPollCount = countPolls();
+    renderMap.mockClear();
+
+    for (let poll = 0; poll < 10; poll += 1) await advanceTime(10_000);
+
+    const renderedIds = renderMap.mock.calls.map(([{ cars }]) =>
+      cars.map(({ id }) => id).join()
+    );
+    expect(new Set(renderedIds)).toEqual(new Set([carIds.join()]));
+    expect(getMap().props.cars[0].heading).toBe(initialPollCount + 10);
+    expect(getMap()).toBe(map);
+  });
+});
+
+describe('route entry', () => {
+  it('keeps newer results when an older response arrives late', async () => {
+    const resolversByText = {};
+    backend.api.setResponse(
+      endpoints.searchPlaces,
+      ({ query }) =>
+        new Promise(resolve => (resolversByText[query.q] = resolve))
+    );
+    await openHome(backend);
+    await pressAndFlush('Where to?');
+    await typeInField('Destination', 'gr');
+    await typeInField('Destination', 'city');
+
+    resolversByText.city({ items: [{ ...PLACES.museum, kind: 'poi' }] });
+    await flushQueries();
+    resolversByText.gr({ items: [{ ...PLACES.hotel, kind: 'hotel' }] });
+    await flushQueries();
+
+    expect(screen.getByText('City Museum')).toBeOnTheScreen();
+    expect(screen.queryByText('Grand Hotel')).toBeNull();
+  });
+
+  it('quotes stops in the order that the rider gave them', async () => {
+    await openVehicleChoice(backend);
+    await pressAndFlush('Back');
+    await pressAndFlush('Add stop');
+    await fillWaypoint('Stop 1', PLACES.hotel);
+    await pressAndFlush('Add stop');
+    await fillWaypoint('Stop 2', PLACES.museum);
+    await pressAndFlush('Move stop 1 later');
+    await pressAndFlush('See fares');
+
+    expect(listBodies(backend, endpoints.createQuote).at(-1).stops).toEqual([
+      PLACES.museum,
+      PLACES.hotel,
+    ]);
+  });
+
+  it('stars a search result', async () => {
+    backend.api.setResponse(endpoints.savePlace, {});
+    await openHome(backend);
+    await pressAndFlush('Where to?');
+    await typeInField('Destination', 'Grand');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Star Grand Hotel' }));
+    await flushQueries();
+
+    expect(listBodies(backend, endpoints.savePlace)).toEqual([
+      { kind: 'starred', place: PLACES.hotel },
+    ]);
+  });
+});
+
+describe('Android’s Back', () => {
+  let listeners;
+  let mocks;
+
+  async function pressHardwareBack() {
+    await act(async () =>
+      [...listeners].reverse().some(listener => listener())
+    );
+  }
+
+  beforeEach(() => {
+    listeners = new Set();
+    mocks = [
+      jest.replaceProperty(Platform, 'OS', 'android'),
+      jest
+        .spyOn(BackHandler, 'addEventListener')
+        .mockImplementation((_eventName, listener) => {
+          listeners.add(listener);
+          return { remove: () => listeners.delete(listener) };
+        }),
+    ];
+  });
+
+  afterEach(() => {
+    const [platformMock, backHandlerMock] = mocks;
+    platformMock.restore();
+    backHandlerMock.mockRestore();
+  });
+
+  it('steps from Vehicle choice through Route entry to Home', async () => {
+    await openVehicleChoice(backend);
+
+    await pressHardwareBack();
+    expect(screen.getByLabelText('Destination')).toHaveDisplayValue(
+      PLACES.home.label
+    );
+    await pressHardwareBack();
+    expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+});
+
+describe('editing a ride', () => {
+  function buildScheduledRide() {
+    return buildRide({
+      status: 'scheduled',
+      scheduledFor: getInstantAfter(3 * 3600),
+    });
+  }
+
+  async function openEditor(ride) {
+    await openHome(backend);
+    backend.api.setResponse(endpoints.getRide, ride);
+    backend.api.setResponse(endpoints.updateRide, ride);
+    await navigateTo('EditRide', { rideId: ride.id });
+    await flushQueries();
+  }
+
+  it('moves the time without a new quote', async () => {
+    await openEditor(buildScheduledRide());
+    await pressAndFlush(/March 10 at 12:00 PM/);
+    fireEvent(
+      screen.getByTestId('date-time-picker'),
+      'change',
+      '2027-03-11T08:00'
+    );
+    await pressAndFlush('Set pickup time');
+    await pressAndFlush('Save changes');
+
+    expect(listBodies(backend, endpoints.updateRide)).toEqual([
+      { scheduledFor: '2027-03-11T13:00:00.000Z' },
+    ]);
+    expect(listBodies(backend, endpoints.createQuote)).toEqual([]);
+  });
+
+  it('compares the new fare with the agreed one', async () => {
+    await openEditor(buildScheduledRide());
+    await fillWaypoint('Destination', PLACES.hotel);
+
+    expect(
+      screen.getByText('$3.18 more than your current fare of $16.82.')
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the edit on screen when the server refuses it', async () => {
+    const ride = buildScheduledRide();
+    await openEditor(ride);
+    failFirstRequest(
+      backend,
+      endpoints.updateRide,
+      { status: 409, code: 'edit_closed' },
+      ride
+    );
+    await fillWaypoint('Destination', PLACES.hotel);
+    await pressAndFlush('Accept $20.00 fare');
+
+    expect(screen.getByText('Refused: edit_closed')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Destination')).toHaveDisplayValue(
+      'Grand Hotel'
+    );
+  });
+
+  it('asks before discarding a change', async () => {
+    await openEditor(buildScheduledRide());
+    await fillWaypoint('Destination', PLACES.hotel);
+    await pressAndFlush('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('locks the pickup and the stops already reached during a trip', async () => {
+    await openEditor(
+      buildAssignedRide({
+        status: 'in_trip',
+        stops: [PLACES.hotel, PLACES.museum],
+        stopsReachedAt: [getInstantAfter(0)],
+      })
+    );
+
+    const lockStates = ['Pickup', 'Stop 1', 'Stop 2', 'Destination'].map(
+      name => screen.getByLabelText(name).props.readOnly
+    );
+    expect(lockStates).toEqual([true, true, false, false]);
+  });
+});
