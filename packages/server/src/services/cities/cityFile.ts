@@ -13,6 +13,13 @@ import { CityImportError, describeError } from './importError.ts';
 
 const trimmedSchema = z.string().trim();
 
+const nameSchema = z
+  .string()
+  .normalize()
+  .transform(name => name.replace(/\s+/g, ' '))
+  .refine(name => !/\p{Control}/u.test(name), 'Remove the control characters')
+  .pipe(createTextSchema(1, 100));
+
 const timeZoneSchema = trimmedSchema.transform((name, context) => {
   const zone = moment.tz.zone(name.replaceAll(' ', '_'));
   if (!zone) {
@@ -35,7 +42,7 @@ const emergencyNumberSchema = z
   .pipe(z.string().regex(/^\+?\d{2,15}$/, 'Use a phone number such as "112"'));
 
 const cityFileSchema = z.object({
-  name: z.string().normalize().pipe(createTextSchema(1, 100)),
+  name: nameSchema,
   map: trimmedSchema.regex(
     /\.(osm|pbf)$/i,
     'Name an uncompressed .osm or .osm.pbf file'

@@ -3,6 +3,8 @@ export class CityImportError extends Error {
   override name = 'CityImportError';
 }
 
+/** The error's message, on one line. */
 export function describeError(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  const message = error instanceof Error ? error.message : String(error);
+  return message.replace(/\s*\n\s*/g, ' ');
 }

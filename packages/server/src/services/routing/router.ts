@@ -24,7 +24,7 @@ export async function loadValhalla() {
     return await import('@valhallajs/valhallajs');
   } catch (error) {
     throw new ConfigurationError([
-      `The Valhalla router cannot load (${describeError(error).split('\n')[0]}). Use Linux with glibc 2.28, libbsd, libselinux and libcrypt, macOS 15 on Apple silicon, or WSL on Windows.`,
+      `The Valhalla router cannot load (${describeError(error)}). Use Linux with glibc 2.28, libbsd, libselinux and libcrypt, macOS 15 on Apple silicon, or WSL on Windows.`,
     ]);
   }
 }

@@ -58,7 +58,7 @@ test('a byte-order mark is ignored', async () => {
 });
 
 test.each([
-  ['a padded, decomposed name', { name: ' Ciudad de Me\u0301xico ' }],
+  ['a padded, decomposed name', { name: ' Ciudad\tde  Me\u0301xico ' }],
   ['a Windows path', { map: 'maps\\city.osm.pbf' }],
   [
     'codes in another case',
@@ -100,6 +100,7 @@ test('several features become one MultiPolygon', async () => {
 });
 
 test.each([
+  ['name: Remove the control characters', { name: '\u001b[32mLeón' }],
   ['drivingSide: This field is missing', { drivingSide: undefined }],
   ['timeZone: Unknown time zone "UTC-6"', { timeZone: 'UTC-6' }],
   ['currency: Use a three-letter ISO 4217 code', { currency: '$' }],

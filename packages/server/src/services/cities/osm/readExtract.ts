@@ -1,6 +1,5 @@
 // Streams an .osm or .osm.pbf file and collects its elements.
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { CityImportError, describeError } from '../importError.ts';
 import type { MapNode } from '../mapData.ts';
 import { NodeStore } from './nodeStore.ts';
@@ -19,17 +18,19 @@ async function* readChunks(
   mapPath: string,
   onProgress: (fraction: number) => void
 ): AsyncGenerator<Buffer> {
-  try {
-    const { size } = await stat(mapPath);
-    const stream = createReadStream(mapPath);
-    for await (const chunk of stream) {
-      yield chunk;
-      onProgress(stream.bytesRead / size);
-    }
-  } catch (error) {
+  const file = await open(mapPath).catch((error: unknown) => {
     throw new CityImportError(
       `The map ${mapPath} cannot be opened: ${describeError(error)}`
     );
+  });
+  const { size } = await file.stat();
+  const stream = file.createReadStream();
+  for await (const chunk of stream) {
+    yield chunk;
+    onProgress(stream.bytesRead / size);
+  }
+  if (size === 0) {
+    throw new Error('the file is empty');
   }
 }
 
