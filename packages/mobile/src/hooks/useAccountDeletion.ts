@@ -33,7 +33,6 @@ export function useAccountDeletion() {
     onSuccess: () =>
       showBanner({
         title: 'Your account is being deleted',
-        detail: 'Thank you for riding with Evenfare.',
         tone: 'positive',
       }),
     onError: error => {

@@ -77,6 +77,7 @@ export function useReportForm(
     draft,
     updateDraft,
     errors: hasSubmitted ? errors : undefined,
+    isOnlyDescriptionInvalid: !isValid && !errors.trip && !errors.category,
     formError: submission.error && getErrorMessage(submission.error),
     isSending: submission.isPending,
     submitForm,

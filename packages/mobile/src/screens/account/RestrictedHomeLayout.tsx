@@ -33,7 +33,7 @@ export function RestrictedHomeLayout({ children }: PropsWithChildren) {
           key={ride.id}
           icon={CarFront}
           label="Your current ride"
-          badge={{ label: RIDE_STATUS_LABELS[ride.status], tone: 'accent' }}
+          detail={RIDE_STATUS_LABELS[ride.status]}
           onPress={() => navigation.navigate('LiveTrip', { rideId: ride.id })}
         />
       ))}

@@ -2,6 +2,7 @@
 import { SIGN_IN_CODE_LENGTH } from '@evenfare/shared/contract/account';
 import { formatCountdown } from '@evenfare/shared/format/time';
 import { useState } from 'react';
+import { AppText } from '../../components/ui/AppText.tsx';
 import { Button } from '../../components/ui/Button.tsx';
 import { FormIntro } from '../../components/ui/FormIntro.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
@@ -10,7 +11,7 @@ import { TextField } from '../../components/ui/TextField.tsx';
 import { useContactVerification } from '../../hooks/useContactVerification.ts';
 import { useServerNow } from '../../hooks/useServerNow.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { getErrorMessage } from '../../services/api/apiErrors.ts';
+import { getErrorMessage, hasErrorCode } from '../../services/api/apiErrors.ts';
 import { showBanner } from '../../stores/bannerStore.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 
@@ -39,6 +40,8 @@ export function CodeEntryScreen({
 
   function handleError(requestError: Error) {
     setError(getErrorMessage(requestError));
+    // Autofill appends, so it needs an empty field.
+    if (hasErrorCode(requestError, 'invalid_code')) setCode('');
   }
 
   // After a sign-in the stack replaces this screen by itself.
@@ -104,17 +107,21 @@ export function CodeEntryScreen({
         onChangeText={handleChangeText}
         style={styles.code}
       />
-      <TextButton
-        label={
-          resendDelayS > 0
-            ? `Send a new code in ${formatCountdown(resendDelayS)}`
-            : 'Send a new code'
-        }
-        isBusy={codeRequest.isPending}
-        isDisabled={resendDelayS > 0}
-        onPress={handleResend}
-        style={styles.resend}
-      />
+      {resendDelayS > 0 ? (
+        <AppText
+          color="muted"
+          align="center"
+          isTabular
+          style={styles.countdown}
+        >{`Send a new code in ${formatCountdown(resendDelayS)}`}</AppText>
+      ) : (
+        <TextButton
+          label="Send a new code"
+          isBusy={codeRequest.isPending}
+          onPress={handleResend}
+          style={styles.resend}
+        />
+      )}
     </Screen>
   );
 }
@@ -127,5 +134,6 @@ const useStyles = createStylesHook(({ space, typography }) => ({
     letterSpacing: space.md,
     textAlign: 'center',
   },
+  countdown: { marginTop: space.gutter },
   resend: { marginTop: space.sm },
 }));

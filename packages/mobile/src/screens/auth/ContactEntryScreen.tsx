@@ -44,7 +44,7 @@ export function ContactEntryScreen({
       onSuccess: ({ challengeId }) =>
         navigation.navigate('CodeEntry', {
           purpose,
-          contact: contact.trim(),
+          contact: contact.trim().toLowerCase(),
           challengeId,
         }),
       onError: requestError => setError(getErrorMessage(requestError)),

@@ -1,6 +1,7 @@
 // The issue, lost-item and safety forms. A sent report continues as a chat.
 import { MAX_DESCRIPTION_LENGTH } from '@evenfare/shared/contract/support';
-import { Keyboard, View } from 'react-native';
+import { useRef } from 'react';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/ui/AppText.tsx';
 import { Button } from '../../components/ui/Button.tsx';
 import { ChoiceChips } from '../../components/ui/ChoiceChips.tsx';
@@ -41,6 +42,7 @@ const TEXTS_BY_KIND = {
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { kind } = route.params;
   const styles = useStyles();
+  const descriptionInput = useRef<TextInput>(null);
   const texts = TEXTS_BY_KIND[kind];
   const form = useReportForm(route.params, ticket =>
     navigation.replace('Chat', { ticketId: ticket.id })
@@ -48,8 +50,12 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { draft, errors, updateDraft } = form;
 
   function handleSubmit() {
-    // The keyboard would hide an error above the description.
-    Keyboard.dismiss();
+    // Focus scrolls the description into view; the keyboard would hide other errors.
+    if (form.isOnlyDescriptionInvalid) {
+      descriptionInput.current?.focus();
+    } else {
+      Keyboard.dismiss();
+    }
     form.submitForm();
   }
 
@@ -94,6 +100,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
           <ErrorText message={errors?.category} />
         </View>
         <TextArea
+          ref={descriptionInput}
           label="Description"
           placeholder={texts.placeholder}
           value={draft.description}
