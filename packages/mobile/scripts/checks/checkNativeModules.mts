@@ -7,7 +7,8 @@ import { runReactNativeCli } from './runReactNativeCli.mts';
 
 interface PackageManifest {
   dependencies?: Record<string, string>;
-  codegenConfig?: { name: string; includesGeneratedCode?: boolean };
+  /** React Native itself has no `name` here. */
+  codegenConfig?: { name?: string };
 }
 
 interface AutolinkingConfig {
@@ -27,7 +28,7 @@ function listNativeModules() {
       const { codegenConfig } = readManifest(
         `../../node_modules/${packageName}`
       );
-      return codegenConfig
+      return codegenConfig?.name
         ? [{ packageName, specName: codegenConfig.name }]
         : [];
     }
