@@ -33,6 +33,7 @@ const RiderApp = buildRiderApp({
   DateTimePicker: BrowserDateTimePicker,
   // BottomSheetTextInput throws on blur under react-native-web.
   SheetTextInput: TextInput,
+  focusAccessibly: view => view.focus(),
   location: browserLocation,
   files: browserFiles,
   links: browserLinks,
@@ -44,6 +45,9 @@ const RiderApp = buildRiderApp({
     isOnline: () => !readDeviceSettings().isOffline,
   }),
 });
+
+// As on a phone, every font is present before the device can go offline.
+await Promise.all([...document.fonts].map(font => font.load()));
 
 const container = document.getElementById('app');
 if (!container) throw new Error('app.html has no #app element');

@@ -1,7 +1,7 @@
 // The ports of a real phone.
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import axios from 'axios';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { FORM_RETURN_URL } from '../config/nativeProject.ts';
 import type { AppPorts } from '../ports/appPorts.ts';
 import { createSecureForm } from './createSecureForm.ts';
@@ -23,6 +23,8 @@ export function createNativePorts(apiBaseUrl: string): AppPorts {
       Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     // Its ref is a TextInput, but is typed as the gesture handler's wrapper.
     SheetTextInput: BottomSheetTextInput as AppPorts['SheetTextInput'],
+    focusAccessibly: view =>
+      AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     location: createLocationService(),
     files: nativeFiles,
     links: nativeLinks,

@@ -2,7 +2,7 @@
 // implementation to `buildRiderApp`.
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps, View } from 'react-native';
 import type { DateTimePickerProps } from './dateTimePicker.ts';
 import type { FileService } from './files.ts';
 import type { LinkService } from './links.ts';
@@ -24,6 +24,8 @@ export interface AppPorts {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps its enclosing bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<SheetTextInputProps>;
+  /** Moves the screen reader's focus to `view`. */
+  focusAccessibly: (view: View) => void;
   location: LocationService;
   files: FileService;
   links: LinkService;

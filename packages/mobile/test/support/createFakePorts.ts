@@ -34,6 +34,7 @@ export function createFakePorts() {
     MapView: createFakeView('map'),
     DateTimePicker: createFakeView('date-time-picker'),
     SheetTextInput: TextInput,
+    focusAccessibly: jest.fn(),
     location: {
       getCurrentPosition: jest.fn().mockResolvedValue({
         status: 'located',
