@@ -92,11 +92,27 @@ export async function startTestServer({
     return instance;
   }
 
+  function startPeerWithLimits(limits, otherSettings = {}) {
+    return startPeer({
+      settings: {
+        ...settings,
+        ...otherSettings,
+        limits: { ...settings.limits, ...limits },
+      },
+    });
+  }
+
   afterAll(async () => {
     await Promise.all(instances.map(instance => instance.stop()));
     await store.end();
     await deleteTemporaryStorage(storage);
   });
 
-  return { ...(await startPeer()), clock, fakes, startPeer };
+  return {
+    ...(await startPeer()),
+    clock,
+    fakes,
+    startPeer,
+    startPeerWithLimits,
+  };
 }

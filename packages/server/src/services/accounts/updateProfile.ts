@@ -3,6 +3,7 @@ import { parsePhoneNumber } from '../auth/contacts.ts';
 import type { ServiceContext } from '../context.ts';
 import { createInvalidFieldError } from '../errors.ts';
 import { setDefaultPaymentMethod } from '../paymentMethods/setDefaultPaymentMethod.ts';
+import { applyPinSetting } from '../rides/applyPinSetting.ts';
 import { lockUser } from './lockUser.ts';
 import { saveUserChange } from './saveUserChange.ts';
 
@@ -37,6 +38,13 @@ export async function updateProfile(
       pickupPin: update.pickupPin ?? user.pickupPin,
       notifications: { ...user.notifications, ...update.notifications },
     };
+    if (attributes.pickupPin !== user.pickupPin) {
+      await applyPinSetting(
+        context,
+        { id: userId, pickupPin: attributes.pickupPin },
+        transaction
+      );
+    }
     await saveUserChange(context, user, attributes, transaction);
   });
 }

@@ -1,0 +1,31 @@
+import { expect, test, vi } from 'vitest';
+import { createBatcher } from '../createBatcher.ts';
+
+test('items that arrive during a batch form the next one', async () => {
+  const addItems = createBatcher(async items => items, 10);
+  const first = addItems([1]);
+  await Promise.resolve();
+  expect(await Promise.all([first, addItems([2]), addItems([3])])).toEqual([
+    [1],
+    [2, 3],
+    [2, 3],
+  ]);
+});
+
+test('a batch never exceeds maxBatchSize', async () => {
+  const addItems = createBatcher(async items => items, 3);
+  expect(await Promise.all([addItems([1, 2]), addItems([3, 4])])).toEqual([
+    [1, 2],
+    [3, 4],
+  ]);
+});
+
+test('a failed batch does not fail the next', async () => {
+  const processBatch = vi
+    .fn()
+    .mockRejectedValueOnce(new Error('first'))
+    .mockResolvedValue('second');
+  const addItems = createBatcher(processBatch, 10);
+  await expect(addItems([1])).rejects.toThrow('first');
+  expect(await addItems([2])).toBe('second');
+});
