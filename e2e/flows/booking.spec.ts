@@ -9,6 +9,7 @@ import {
   getButton,
   getConfirmButton,
   getPickupButton,
+  getVehicleCards,
   getWallClockAfter,
   listOpenRides,
   openVehicleChoice,
@@ -157,7 +158,7 @@ test('a new destination applies to a live ride only once its fare is accepted', 
   await rides.advanceRide(ride, 'in_trip');
   await openApp(page, rider);
   await getButton(page, 'Resize panel').click();
-  await getButton(page, /Change route|Add a stop/).click();
+  await getButton(page, /^Change route/).click();
 
   await fillWaypoint(page, 'Destination', 'Clipper Stadium');
   const acceptLabel = await getButton(page, /^Accept/).textContent();
@@ -173,6 +174,27 @@ test('a new destination applies to a live ride only once its fare is accepted', 
       quotedFareCents: Number(acceptLabel.replace(/\D/g, '')),
     },
   ]);
+});
+
+test.describe('with animations on', () => {
+  test.use({ reducedMotion: 'no-preference' });
+
+  test('the sheet shows each step’s content, also after another screen covered it', async ({
+    page,
+    rider,
+  }) => {
+    const inFullView = { ratio: 1 };
+    await openApp(page, rider);
+    await openVehicleChoice(page);
+    await expect(getVehicleCards(page).nth(1)).toBeInViewport(inFullView);
+
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Profile').click();
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, /^Plan a ride/)).toBeInViewport(inFullView);
+  });
 });
 
 test.describe('with the phone in Tokyo', () => {

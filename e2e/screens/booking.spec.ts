@@ -174,4 +174,10 @@ test('a booking that fails', async ({ page, backend, checkScreen }) => {
   await fillWaypoint(page, 'Destination', 'Union Station');
   await expect(page.getByText('Two places are too close')).toBeVisible();
   await checkScreen('vehicles-too-close');
+
+  await getButton(page, 'Change destination').click();
+  await page.context().setOffline(true);
+  await getWaypointField(page, 'Destination').fill('museum');
+  await expect(page.getByText('We couldn’t search')).toBeVisible();
+  await checkScreen('route-offline');
 });

@@ -1,5 +1,5 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef.ts';
 import { buildRide } from '../support/buildRide.ts';
 import {
@@ -49,7 +49,7 @@ describe('vehicle choice', () => {
   it('books a class that has no car nearby', async () => {
     await openVehicleChoice(backend);
     fireEvent.press(screen.getByRole('radio', { name: /Terra SUV/ }));
-    await pressAndFlush('Confirm Terra SUV');
+    await pressAndFlush('Confirm Terra SUV · $30.00');
 
     expect(listBodies(backend, endpoints.bookRide)).toMatchObject([
       { vehicleClassId: 'suv' },
@@ -81,6 +81,18 @@ describe('vehicle choice', () => {
     expect(listIdempotencyKeys()).toEqual([]);
   });
 
+  it('sends one booking for a double tap', async () => {
+    await openVehicleChoice(backend);
+    const button = screen.getByRole('button', { name: CONFIRM });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await flushQueries();
+
+    expect(listIdempotencyKeys()).toHaveLength(1);
+  });
+
   it('disables Confirm while money is owed', async () => {
     backend = createBookingBackend({
       owing: [{ rideId: 'ride-1', amountCents: 900, currency: 'USD' }],
@@ -89,7 +101,7 @@ describe('vehicle choice', () => {
 
     expect(screen.getByText(/You owe \$9.00/)).toBeOnTheScreen();
     expect(
-      screen.getByRole('button', { name: 'Confirm Aria Sedan' })
+      screen.getByRole('button', { name: 'Confirm Aria Sedan · $20.00' })
     ).toBeDisabled();
   });
 
@@ -100,7 +112,7 @@ describe('vehicle choice', () => {
     await advanceTime(12_000);
 
     expect(
-      screen.getByRole('button', { name: 'Confirm Aria Sedan' })
+      screen.getByRole('button', { name: 'Confirm Aria Sedan · $20.00' })
     ).toBeDisabled();
   });
 
@@ -270,7 +282,7 @@ describe('a scheduled pickup', () => {
     await pressAndFlush('Set pickup time');
 
     expect(
-      screen.getByText(/can’t be edited, and cancelling costs \$5.00/)
+      screen.getByText(/can’t be edited and costs \$5.00 to cancel/)
     ).toBeOnTheScreen();
   });
 });

@@ -27,7 +27,7 @@ export function ChangeTermsRow({
   const fee = formatMoney(CANCELLATION_FEE_CENTS, currency);
   return (
     <InfoRow icon={TriangleAlert} color="caution">
-      {`Under 60 minutes away: this ride can’t be edited, and cancelling costs ${fee}.`}
+      {`Under 60 minutes away, so it can’t be edited and costs ${fee} to cancel.`}
     </InfoRow>
   );
 }

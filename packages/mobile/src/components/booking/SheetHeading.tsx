@@ -18,7 +18,12 @@ export function SheetHeading({ title, subtitle, children }: SheetHeadingProps) {
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
         <AppText variant="detail" color="muted" numberOfLines={2}>

@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { SheetBackground } from '../ui/SheetBackground.tsx';
@@ -48,8 +48,19 @@ export function MapSheet({
   children,
 }: MapSheetProps) {
   const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [initialIndex] = useState(index);
+  useEffect(() => sheetRef.current?.snapToIndex(index), [index]);
+
+  function handleChange(newIndex: number) {
+    // The library reports -1 when `heights` change while it starts to move.
+    if (newIndex === -1) sheetRef.current?.snapToIndex(index);
+    else onIndexChange(newIndex);
+  }
+
   return (
     <BottomSheet
+      ref={sheetRef}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -58,8 +69,8 @@ export function MapSheet({
       enableOverDrag={false}
       enableBlurKeyboardOnGesture
       snapPoints={heights}
-      index={index}
-      onChange={onIndexChange}
+      index={initialIndex}
+      onChange={handleChange}
       animatedPosition={position}
       backgroundComponent={SheetBackground}
       handleComponent={ResizeHandle}

@@ -46,7 +46,7 @@ export function MapSheetLayout({
 }: MapSheetLayoutProps) {
   const styles = useStyles();
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const [measuredHeight, handleContainerLayout] = useMeasuredHeight();
+  const [measuredHeight, handleContainerLayout, isHidden] = useMeasuredHeight();
   const [topHeight, handleTopLayout] = useMeasuredHeight();
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
   const containerHeight = measuredHeight || windowHeight;
@@ -99,16 +99,19 @@ export function MapSheetLayout({
             {mapControls}
             <MapCredit />
           </Animated.View>
-          <MapSheet
-            heights={heights}
-            index={detent.index}
-            onIndexChange={index => setDetent({ detents, index })}
-            position={sheetPosition}
-            hasFooter={Boolean(footer)}
-            contentKey={contentKey}
-          >
-            {children}
-          </MapSheet>
+          {/* In an empty frame the sheet would fall to its lowest detent. */}
+          {!isHidden && (
+            <MapSheet
+              heights={heights}
+              index={detent.index}
+              onIndexChange={index => setDetent({ detents, index })}
+              position={sheetPosition}
+              hasFooter={Boolean(footer)}
+              contentKey={contentKey}
+            >
+              {children}
+            </MapSheet>
+          )}
         </View>
         <View
           style={Boolean(footer) && styles.footer}

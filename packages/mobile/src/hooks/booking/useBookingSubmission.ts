@@ -11,6 +11,7 @@ import {
   isBookingRefused,
   sendPendingBooking,
 } from '../../services/bookings.ts';
+import { queryClient } from '../../services/queryClient.ts';
 import { showBanner } from '../../stores/bannerStore.ts';
 import {
   resetBookingDraft,
@@ -21,6 +22,9 @@ import { useAreas } from '../useAreas.ts';
 import { useIsOffline } from '../useIsOffline.ts';
 
 const RESEND_DELAY_MS = 3000;
+const MUTATION_KEY = ['booking'];
+
+type SendBooking = () => Promise<Ride | null>;
 
 export function useBookingSubmission() {
   const navigation = useNavigation();
@@ -52,7 +56,8 @@ export function useBookingSubmission() {
   }
 
   const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: (send: () => Promise<Ride | null>) => send(),
+    mutationKey: MUTATION_KEY,
+    mutationFn: (send: SendBooking) => send(),
     onSuccess: handleSuccess,
     onError: handleError,
   });
@@ -72,8 +77,13 @@ export function useBookingSubmission() {
     [error, reset]
   );
 
+  function submitBooking(send: SendBooking) {
+    // A second tap can arrive before the button has rendered as busy.
+    if (!queryClient.isMutating({ mutationKey: MUTATION_KEY })) mutate(send);
+  }
+
   return {
-    submit: mutate,
+    submitBooking,
     isSubmitting: isPending || pendingBooking !== null,
     isOutcomeUnknown:
       pendingBooking !== null && pendingBooking === unansweredBooking,

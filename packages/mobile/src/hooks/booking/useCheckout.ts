@@ -67,7 +67,7 @@ export function useCheckout({ step, trip, schedule }: BookingFlow) {
       paymentMethodId: paymentMethod.id,
       ...normalizePickupDetails(draft),
     };
-    submission.submit(() =>
+    submission.submitBooking(() =>
       acceptQuote(result, choices.vehicleClassId, quoteId =>
         bookRide({ quoteId, ...choices })
       )

@@ -3,6 +3,7 @@ import {
   MAX_SEARCH_TEXT_LENGTH,
   type Place,
 } from '@evenfare/shared/contract/places';
+import { findCoveringArea } from '@evenfare/shared/rules/coverage';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
@@ -13,6 +14,7 @@ import { SearchField } from '../../components/ui/SearchField.tsx';
 import { useCurrentPickup } from '../../hooks/booking/useCurrentPickup.ts';
 import { useRecentPlaces } from '../../hooks/booking/useRecentPlaces.ts';
 import { useSavedPlaces } from '../../hooks/booking/useSavedPlaces.ts';
+import { useAreas } from '../../hooks/useAreas.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { PlaceSearchResults } from './places/PlaceSearchResults.tsx';
@@ -31,6 +33,7 @@ export function PlaceSearchScreen({
   const { kind } = route.params;
   const [searchText, setSearchText] = useState('');
   const { position, place: currentPlace } = useCurrentPickup(false);
+  const { data: areas = [] } = useAreas();
   const recentPlaces = useRecentPlaces();
   const { addPlace, isAdding } = useSavedPlaces();
 
@@ -58,7 +61,7 @@ export function PlaceSearchScreen({
           />
         ) : (
           <>
-            {currentPlace && (
+            {currentPlace && findCoveringArea(areas, currentPlace) && (
               <PlaceRow
                 icon={LocateFixed}
                 tone="accent"

@@ -5,11 +5,15 @@ import { LocationNotice } from '../../../components/booking/LocationNotice.tsx';
 import { Banner } from '../../../components/ui/Banner.tsx';
 import { PICKUP_INDEX } from '../../../helpers/waypoints.ts';
 import type { BookingFlow } from '../../../hooks/booking/useBookingFlow.ts';
+import { useIsOffline } from '../../../hooks/useIsOffline.ts';
 
 export function PickupNotice({ flow }: { flow: BookingFlow }) {
   const { pickup, areas, area, currentPickup } = flow;
+  const isOffline = useIsOffline();
   const editPickup = () => flow.openRouteEntry(PICKUP_INDEX);
 
+  // Offline, no address can be looked up, and the app-wide banner says so.
+  if (isOffline) return null;
   if (pickup && areas && !area) {
     return (
       <Banner

@@ -9,11 +9,10 @@ import { Button } from '../../../components/ui/Button.tsx';
 import { IconButton } from '../../../components/ui/IconButton.tsx';
 import type { PinPicker } from '../../../hooks/booking/usePinPicker.ts';
 import type { RouteEditor } from '../../../hooks/booking/useRouteEditor.ts';
-import { getErrorMessage } from '../../../services/api/apiErrors.ts';
 
 function describePin({ place, error, isOutside }: PinPicker): string {
   if (isOutside) return OUTSIDE_AREA_MESSAGE;
-  if (error) return getErrorMessage(error);
+  if (error) return 'We couldn’t find the address';
   return place?.label ?? 'Finding the address…';
 }
 
@@ -36,8 +35,8 @@ export function buildPinOverlay(editor: RouteEditor): MapOverlay | null {
     ),
     children: (
       <SheetHeading
-        title="Move the map to adjust"
-        subtitle={describePin(pin)}
+        title={describePin(pin)}
+        subtitle="Move the map to adjust the pin."
       />
     ),
     footer: (

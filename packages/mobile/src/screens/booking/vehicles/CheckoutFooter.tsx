@@ -1,4 +1,5 @@
 // The pinned footer of Vehicle choice: what is being agreed to, then Confirm.
+import { formatMoney } from '@evenfare/shared/format/money';
 import { isAfter } from '@evenfare/shared/rules/instant';
 import { getEditableUntil } from '@evenfare/shared/rules/schedule';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -54,12 +55,18 @@ function ScheduleSummary({ flow: { area, schedule } }: { flow: BookingFlow }) {
   );
 }
 
+/** Includes the fare, because the selected card may be scrolled out of view. */
+function formatConfirmLabel({ quote, vehicles: { selectedOffer } }: Checkout) {
+  if (!quote || !selectedOffer) return 'Confirm';
+  const fare = formatMoney(selectedOffer.fareCents, quote.currency);
+  return `Confirm ${selectedOffer.vehicleClass.displayName} · ${fare}`;
+}
+
 export function CheckoutFooter({ flow, checkout }: CheckoutFooterProps) {
   const styles = useStyles();
   const draft = useBookingDraftStore();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const { vehicles, fareChangeMessage, isSubmitting } = checkout;
-  const vehicleName = vehicles.selectedOffer?.vehicleClass.displayName;
+  const { fareChangeMessage, isSubmitting } = checkout;
   const { pickupNote, flightNumber } = normalizePickupDetails(draft);
   useAnnouncement(fareChangeMessage);
 
@@ -99,7 +106,7 @@ export function CheckoutFooter({ flow, checkout }: CheckoutFooterProps) {
         />
       ) : (
         <Button
-          label={vehicleName ? `Confirm ${vehicleName}` : 'Confirm'}
+          label={formatConfirmLabel(checkout)}
           isBusy={isSubmitting}
           isDisabled={!checkout.canConfirm}
           onPress={handleConfirm}
