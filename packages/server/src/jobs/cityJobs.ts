@@ -1,8 +1,10 @@
 import { deleteExpiredDatasets } from '../services/cities/deleteDatasets.ts';
+import { loadActiveCityIndexes } from '../services/search/cityIndex.ts';
 import { deleteExpiredVehicleReports } from '../services/vehicles/vehicleReports.ts';
 import type { Job } from './job.ts';
 
 export const cityJobs: Job[] = [
+  { name: 'load-search-indexes', intervalMs: 5000, run: loadActiveCityIndexes },
   {
     name: 'delete-expired-datasets',
     intervalMs: 60_000,
