@@ -3,8 +3,13 @@ import { createRideScenarios, getErrorCode } from '../support/rideScenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const { createPayingRider, createRideInStatus, sendEvent, sendUpdate } =
-  createRideScenarios(server);
+const {
+  createPayingRider,
+  createRideInStatus,
+  getRide,
+  sendEvent,
+  sendUpdate,
+} = createRideScenarios(server);
 
 async function createWaitingRide() {
   const rider = await createPayingRider({ pickupPin: true });
@@ -26,6 +31,19 @@ async function startTrip(ride, pin) {
 test('a ride has no PIN unless the rider turned it on', async () => {
   const ride = await createRideInStatus(await createPayingRider(), 'matching');
   expect(ride.pin).toBeNull();
+});
+
+test('turning the setting on adds a PIN to a ride already booked', async () => {
+  const rider = await createPayingRider();
+  const ride = await createRideInStatus(rider, 'scheduled');
+  await rider.api.patch('/me').send({ pickupPin: true }).expect(200);
+  expect((await getRide(rider, ride)).pin).toMatch(/^\d{4}$/);
+});
+
+test('turning the setting off removes the PIN of a waiting ride', async () => {
+  const { rider, ride } = await createWaitingRide();
+  await rider.api.patch('/me').send({ pickupPin: false }).expect(200);
+  expect((await getRide(rider, ride)).pin).toBeNull();
 });
 
 test('the PIN has four digits and starts the trip', async () => {

@@ -1,9 +1,10 @@
 // Prices a trip, for a new ride or as a change to a booked one, and stores the
 // result so that the client never has to send a price.
-import type { Trip } from '@evenfare/shared/contract/places';
+import type { Place, Trip } from '@evenfare/shared/contract/places';
 import { centsSchema } from '@evenfare/shared/contract/primitives';
 import type { QuoteRequest } from '@evenfare/shared/contract/quotes';
 import type { Rates } from '@evenfare/shared/contract/vehicles';
+import { findCoveringArea } from '@evenfare/shared/rules/coverage';
 import { computeFare } from '@evenfare/shared/rules/fare';
 import { addSeconds, isSameInstant } from '@evenfare/shared/rules/instant';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
@@ -14,7 +15,7 @@ import type {
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import { assertNotErased } from '../accounts/assertNotErased.ts';
 import { lockUser } from '../accounts/lockUser.ts';
-import { listOfferedClasses } from '../areas/catalog.ts';
+import { listAreas, listOfferedClasses } from '../areas/catalog.ts';
 import type { ServiceContext } from '../context.ts';
 import { getOwnRide } from '../rides/findRides.ts';
 import { createRideStateError } from '../rides/rideErrors.ts';
@@ -28,6 +29,7 @@ import { estimatePickupEtas } from '../vehicles/estimatePickupEtas.ts';
 
 const QUOTE_LIFETIME_S = 10 * 60;
 
+type EtaByClassId = Map<string, number>;
 type UnpricedOption = Omit<StoredQuoteOption, 'fareCents' | 'fareLines'>;
 
 function pickRates({
@@ -40,16 +42,21 @@ function pickRates({
   return { baseFare, perKm, perMin, minFare, stopFee };
 }
 
+/** Finds the area itself, so that it can run concurrently with the routing. */
+async function findPickupEtas(
+  context: ServiceContext,
+  pickup: Place
+): Promise<EtaByClassId | null> {
+  const area = findCoveringArea(await listAreas(context), pickup);
+  return area && estimatePickupEtas(context, area, pickup);
+}
+
 async function listNewRideOptions(
   context: ServiceContext,
   area: ServiceArea,
-  request: QuoteRequest
+  etaByClassId: EtaByClassId | null
 ): Promise<UnpricedOption[]> {
   const vehicleClasses = await listOfferedClasses(context, area);
-  // Where cars are now says nothing about a later pickup.
-  const etaByClassId = request.scheduledFor
-    ? null
-    : await estimatePickupEtas(context, area, request.pickup);
   return vehicleClasses.map(vehicleClass => ({
     vehicleClassId: vehicleClass.id,
     vehicleClassName: vehicleClass.displayName,
@@ -114,10 +121,15 @@ export async function createQuote(
   }
   const scheduledFor = resolvePickupTime(request, ride, now);
 
-  const { area, route } = await planRoute(context, trip);
+  // Where cars are now says nothing about a later pickup or a booked ride.
+  const isNewRideNow = !ride && !scheduledFor;
+  const [{ area, route }, etaByClassId] = await Promise.all([
+    planRoute(context, trip),
+    isNewRideNow ? findPickupEtas(context, pickup) : null,
+  ]);
   const unpricedOptions = ride
     ? [getBookedOption(ride, area)]
-    : await listNewRideOptions(context, area, request);
+    : await listNewRideOptions(context, area, etaByClassId);
   const fareInput = { ...route, stopCount: stops.length };
   const options = unpricedOptions
     .map(option => ({ ...option, ...computeFare(option.rates, fareInput) }))
