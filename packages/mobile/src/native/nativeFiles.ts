@@ -9,9 +9,31 @@ import type {
   FileDownloadResult,
   FileService,
 } from '../ports/files.ts';
+import { createRiderStore } from '../stores/createRiderStore.ts';
 
 const DOWNLOAD_TIMEOUT_MS = 10_000;
 const LAST_API_LEVEL_WITH_STORAGE_PERMISSION = 29;
+
+function getCachePath(fileName: string): string {
+  return `${fileSystem.CachesDirectoryPath}/${fileName}`;
+}
+
+async function deleteCachedFile(fileName: string): Promise<void> {
+  // `unlink` rejects if the file does not exist.
+  await fileSystem.unlink(getCachePath(fileName)).catch(() => undefined);
+}
+
+// The calendar app reads its file from our cache at a time that we can't know.
+// The file holds addresses, so the next one or a sign-out deletes it.
+const calendarFileStore = createRiderStore<{ fileName: string | null }>(
+  { fileName: null },
+  { name: 'calendarFile', version: 1 }
+);
+calendarFileStore.subscribe((current, previous) => {
+  if (previous.fileName && previous.fileName !== current.fileName) {
+    void deleteCachedFile(previous.fileName);
+  }
+});
 
 /** Resolves to the HTTP status, whether or not it is a success. */
 function fetchToPath(
@@ -37,14 +59,13 @@ async function downloadAndDeliver(
   download: FileDownload,
   deliverFile: (cachePath: string) => Promise<FileDownloadResult>
 ): Promise<FileDownloadResult> {
-  const cachePath = `${fileSystem.CachesDirectoryPath}/${download.fileName}`;
+  const cachePath = getCachePath(download.fileName);
   try {
     const httpStatus = await fetchToPath(download, cachePath);
     if (httpStatus !== 200) return { status: 'http_error', httpStatus };
     return await deliverFile(cachePath);
   } catch {
-    // `unlink` rejects if nothing was written.
-    await fileSystem.unlink(cachePath).catch(() => undefined);
+    await deleteCachedFile(download.fileName);
     return { status: 'failed' };
   }
 }
@@ -118,6 +139,7 @@ export const nativeFiles: FileService = {
   downloadFile: Platform.OS === 'android' ? saveToDownloads : saveToDocuments,
   openCalendarFile: download =>
     downloadAndDeliver(download, async cachePath => {
+      await calendarFileStore.setState({ fileName: download.fileName });
       await viewDocument({
         uri: encodeURI(`file://${cachePath}`),
         mimeType: 'text/calendar',

@@ -15,4 +15,11 @@ jest.mock(
 // and the published mock renders closed sheets.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
+// The test renderer has no native node handles, so every sheet would warn.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).includes('scrollable node handle'))
+    printWarning(...values);
+};
+
 afterEach(() => AsyncStorage.clear());

@@ -10,7 +10,7 @@ import type { Coordinate } from '../contract/places.ts';
 import type { ColorScheme } from './colors.ts';
 import { TILE_SOURCE_ID } from './mapLayers/expressions.ts';
 import { buildGroundLayers } from './mapLayers/groundLayers.ts';
-import { buildLabelLayers } from './mapLayers/labelLayers.ts';
+import { buildLabelLayers, MAP_FONT_FAMILY } from './mapLayers/labelLayers.ts';
 import { buildRoadLayers } from './mapLayers/roadLayers.ts';
 import {
   getMapPalette,
@@ -63,6 +63,24 @@ function buildRouteLayer(
   };
 }
 
+/** Invisible symbols along a route, which displace the labels it would cut. */
+function buildLabelExclusionLayer(source: string): LayerSpecification {
+  return {
+    id: `${source}-label-exclusion`,
+    type: 'symbol',
+    source,
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 10,
+      'text-field': 'o',
+      'text-font': [MAP_FONT_FAMILY],
+      'text-size': ROUTE_CASING_WIDTH,
+      'text-allow-overlap': true,
+    },
+    paint: { 'text-opacity': 0 },
+  };
+}
+
 export function buildMapStyle({
   scheme,
   tileUrlTemplate,
@@ -86,6 +104,7 @@ export function buildMapStyle({
       ROUTE_CASING_WIDTH
     ),
     buildRouteLayer(source, source, palette[source], ROUTE_WIDTH),
+    buildLabelExclusionLayer(source),
   ]);
   const layers = [
     ...buildGroundLayers(palette),

@@ -1,6 +1,7 @@
 import { downloadFile } from '@dr.pogodin/react-native-fs';
 import { viewDocument } from '@react-native-documents/viewer';
 import { PermissionsAndroid, Platform } from 'react-native';
+import { clearRiderStores } from '../../stores/createRiderStore.ts';
 import { nativeFiles } from '../nativeFiles.ts';
 
 const mockPaths = new Set();
@@ -108,6 +109,13 @@ test('hands a calendar file to the system', async () => {
     uri: 'file:///cache/ride.ics',
     mimeType: 'text/calendar',
   });
+});
+
+test('a sign-out deletes the cached calendar file', async () => {
+  await nativeFiles.openCalendarFile({ ...RECEIPT, fileName: 'ride.ics' });
+  expect([...mockPaths]).toEqual(['/cache/ride.ics']);
+  await clearRiderStores();
+  expect([...mockPaths]).toEqual([]);
 });
 
 test('fails when no app opens a calendar file', async () => {

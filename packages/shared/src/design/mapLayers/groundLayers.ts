@@ -1,7 +1,20 @@
 // Land, water, parks, airfields and buildings.
-import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import type { MapPalette } from '../mapPalette.ts';
-import { interpolateByZoom, selectTileLayer } from './expressions.ts';
+import {
+  interpolateByZoom,
+  matchClass,
+  selectTileLayer,
+} from './expressions.ts';
+
+const IS_LINE: ExpressionSpecification = [
+  '==',
+  ['geometry-type'],
+  'LineString',
+];
 
 function buildAreaLayer(name: string, color: string): LayerSpecification {
   return {
@@ -18,7 +31,7 @@ function buildLineLayer(name: string, color: string): LayerSpecification {
     id: `${name}-line`,
     type: 'line',
     ...selectTileLayer(name),
-    filter: ['==', ['geometry-type'], 'LineString'],
+    filter: IS_LINE,
     paint: {
       'line-color': color,
       'line-width': interpolateByZoom({ 10: 0.8, 17: 12 }),
@@ -38,6 +51,16 @@ export function buildGroundLayers(palette: MapPalette): LayerSpecification[] {
     buildAreaLayer('water', palette.water),
     buildLineLayer('water', palette.water),
     buildLineLayer('aeroway', palette.motorway),
+    {
+      id: 'runway',
+      type: 'line',
+      ...selectTileLayer('aeroway'),
+      filter: ['all', IS_LINE, matchClass('runway')],
+      paint: {
+        'line-color': palette.motorway,
+        'line-width': interpolateByZoom({ 10: 2, 17: 50 }),
+      },
+    },
     {
       id: 'building',
       type: 'fill',

@@ -25,7 +25,7 @@ function buildRoadLabel(roadClass: string, minzoom: number): LabelLayer {
       'symbol-placement': 'line',
       'symbol-spacing': 360,
       'text-size': interpolateByZoom({ 13: 10, 18: 13 }),
-      'text-max-angle': 30,
+      'text-max-angle': 20,
       'text-padding': 6,
     },
   };
@@ -40,9 +40,20 @@ export function buildLabelLayers(palette: MapPalette): LayerSpecification[] {
       minzoom: 13,
       layout: {
         'symbol-sort-key': ['get', 'rank'],
+        // The bullet marks the landmark's position.
+        'text-field': [
+          'format',
+          '•',
+          { 'font-scale': 1.7 },
+          '\n',
+          ['get', 'name'],
+        ],
+        'text-anchor': 'top',
+        'text-offset': [0, -1],
+        'text-line-height': 1.1,
         'text-size': 11,
         'text-max-width': 7,
-        'text-padding': 28,
+        'text-padding': 22,
       },
       paint: { 'text-color': palette.landmarkLabel },
     },
@@ -51,8 +62,8 @@ export function buildLabelLayers(palette: MapPalette): LayerSpecification[] {
     {
       id: 'district-label',
       ...selectTileLayer('place'),
-      minzoom: 11,
-      maxzoom: 15.5,
+      minzoom: 10,
+      maxzoom: 13.9,
       filter: ['!', matchClass('city', 'town')],
       layout: {
         'text-size': interpolateByZoom({ 11: 9.5, 15: 12 }),

@@ -49,7 +49,7 @@ function buildCasingLayer(
     paint: {
       'line-color': color,
       'line-gap-width': interpolateByZoom(WIDTHS_BY_ROAD_CLASS[roadClass]),
-      'line-width': interpolateByZoom({ 10: 0.3, 16: 1 }),
+      'line-width': interpolateByZoom({ 10: 0.4, 13: 0.7, 16: 1 }),
     },
   };
 }
