@@ -155,6 +155,11 @@ export function createRideScenarios(server) {
     return advanceRide(rider, ride, status);
   }
 
+  async function createRiderWithRide(status) {
+    const rider = await createPayingRider();
+    return { rider, ride: await createRideInStatus(rider, status) };
+  }
+
   /** Moves the clock to `offsetS` after a scheduled pickup, and runs the jobs. */
   function advanceClockToPickup(ride, offsetS = 0) {
     const leadMs = Date.parse(ride.scheduledFor) - server.clock.now().getTime();
@@ -182,6 +187,7 @@ export function createRideScenarios(server) {
     createQuote,
     bookRide,
     createRideInStatus,
+    createRiderWithRide,
     advanceRide,
     advanceClockToPickup,
     reportLocation,
