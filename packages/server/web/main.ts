@@ -1,15 +1,13 @@
 // Keeps a server-rendered follower page current until its trip ends.
 import '@fontsource-variable/inter/wght.css';
 import './styles.css';
+import { getDeviceUtcOffsetMin } from '@evenfare/shared/format/time';
 import type { FollowerState } from '../src/presenters/followerPage/followerState.ts';
 import {
   renderMessage,
   TRIP_ENDED_MESSAGE,
 } from '../src/presenters/followerPage/renderMessage.ts';
-import {
-  renderTripPanel,
-  type FollowedTrip,
-} from '../src/presenters/followerPage/renderTripPanel.ts';
+import { renderTripPanel } from '../src/presenters/followerPage/renderTripPanel.ts';
 import { getElement } from './getElement.ts';
 import { openTripFeed } from './tripFeed.ts';
 
@@ -20,14 +18,14 @@ function followTrip(state: FollowerState) {
   const clockOffsetMs = state.serverNowMs - Date.now();
   const lifetime = new AbortController();
   const markupByRegionId = new Map<string, string>();
-  let drawMap: ((trip: FollowedTrip) => void) | undefined;
+  let redrawMap: (() => void) | undefined;
 
   const refreshTimer = setInterval(updateText, TEXT_REFRESH_INTERVAL_MS);
   const feed = openTripFeed(state, {
     signal: lifetime.signal,
     onChange: () => {
       updateText();
-      drawMap?.(feed.getTrip());
+      redrawMap?.();
     },
     onEnd: () => {
       lifetime.abort();
@@ -56,15 +54,18 @@ function followTrip(state: FollowerState) {
     const unavailableNote = getElement('map-unavailable');
     try {
       const { createTripMap } = await import('./tripMap.ts');
-      drawMap = await createTripMap(state.tilePathTemplate, lifetime.signal);
+      redrawMap = await createTripMap({
+        tilePathTemplate: state.tilePathTemplate,
+        getTrip: feed.getTrip,
+        signal: lifetime.signal,
+      });
     } catch {
       unavailableNote.hidden = false;
-      return;
     }
-    getElement('map-credit').hidden = false;
-    drawMap(feed.getTrip());
   }
 
+  getElement('time-zone-note').hidden =
+    getDeviceUtcOffsetMin(state.serverNowMs) === state.trip.utcOffsetMin;
   void loadMap();
 }
 

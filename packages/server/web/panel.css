@@ -35,9 +35,17 @@ strong {
   letter-spacing: -0.025em;
 }
 
+#panel:has(.stale) .countdown {
+  color: var(--muted);
+}
+
 #track {
   position: relative;
   margin: 0 -20px 0 auto;
+
+  &:empty {
+    display: none;
+  }
 
   svg {
     display: block;

@@ -39,13 +39,25 @@ function createRouteLayer(map: MapLibreMap, tileUrlTemplate: string): DrawTrip {
   return trip => {
     const scheme = darkSchemeQuery.matches ? 'dark' : 'light';
     const tripPins = listTripPins(trip);
-    const key = JSON.stringify([scheme, trip.routePolyline, tripPins]);
+    // The route is muted while the car is still on its way to the pickup.
+    const routeOption =
+      trip.status === 'driver_assigned' ? 'secondaryRoute' : 'route';
+    const key = JSON.stringify([
+      scheme,
+      routeOption,
+      trip.routePolyline,
+      tripPins,
+    ]);
     if (key === drawnKey) {
       return;
     }
     drawnKey = key;
     map.setStyle(
-      buildMapStyle({ scheme, tileUrlTemplate, route: trip.legs.flat() })
+      buildMapStyle({
+        scheme,
+        tileUrlTemplate,
+        [routeOption]: trip.legs.flat(),
+      })
     );
     pins.forEach(pin => pin.remove());
     pins = tripPins.map(pin =>
@@ -129,11 +141,19 @@ function createCamera(map: MapLibreMap): DrawTrip {
   };
 }
 
-/** Rejects without WebGL. Aborting `signal` destroys the map. */
-export async function createTripMap(
-  tilePathTemplate: string,
-  signal: AbortSignal
-): Promise<DrawTrip> {
+interface TripMapOptions {
+  tilePathTemplate: string;
+  getTrip: () => FollowedTrip;
+  /** Aborting it destroys the map. */
+  signal: AbortSignal;
+}
+
+/** Resolves to the function that redraws the map. Rejects without WebGL. */
+export async function createTripMap({
+  tilePathTemplate,
+  getTrip,
+  signal,
+}: TripMapOptions): Promise<() => void> {
   setWorkerUrl(workerUrl);
   await document.fonts.load(`12px ${MAP_FONT_FAMILY}`);
   signal.throwIfAborted();
@@ -160,5 +180,14 @@ export async function createTripMap(
     createRouteLayer(map, window.location.origin + tilePathTemplate),
     createCarLayer(map),
   ];
-  return trip => drawFunctions.forEach(draw => draw(trip));
+
+  function redrawMap() {
+    const trip = getTrip();
+    drawFunctions.forEach(draw => draw(trip));
+  }
+
+  darkSchemeQuery.addEventListener('change', redrawMap, { signal });
+  getElement('map-credit').hidden = false;
+  redrawMap();
+  return redrawMap;
 }

@@ -103,7 +103,7 @@ export function explainStillCar(
   const { location, legs, reachedStopCount } = trip;
   if (!location) {
     if (isOffline) {
-      return { text: 'No connection. Reconnecting…', isStale: true };
+      return { text: 'Offline. Reconnecting…', isStale: true };
     }
     return trip.driverFirstName === null
       ? null
@@ -113,7 +113,7 @@ export function explainStillCar(
   const reportTime = formatClockTime(location.at, trip.utcOffsetMin);
   if (isOffline) {
     return {
-      text: `No connection. Position last updated ${reportTime}.`,
+      text: `Offline. Position last updated ${reportTime}.`,
       isStale: true,
     };
   }

@@ -10,6 +10,7 @@ import { ArrivalTrack } from './ArrivalTrack.tsx';
 
 /** With less room at the default text size, the track wraps below the text. */
 const MIN_TRACK_WIDTH = 130;
+const MAX_COUNTDOWN_SCALE = 1.4;
 
 interface ArrivalPanelProps {
   arrival: ArrivalText;
@@ -35,6 +36,7 @@ export function ArrivalPanel({
         <View style={styles.summary}>
           <AppText
             variant="figure"
+            maxFontSizeMultiplier={MAX_COUNTDOWN_SCALE}
             color={explanation?.isStale ? 'muted' : 'ink'}
             isTabular
           >

@@ -121,7 +121,7 @@ const useStyles = createStylesHook(({ space }) => ({
   label: {
     marginLeft: TRACK_LABEL_LEFT,
     marginRight: space.md,
-    marginVertical: 3,
+    marginVertical: 5,
   },
   car: {
     position: 'absolute',

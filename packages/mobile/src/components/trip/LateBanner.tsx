@@ -18,7 +18,7 @@ export function LateBanner({ ride, onCancel }: LateBannerProps) {
       tone="caution"
       icon={ClockAlert}
       title="Your ride is running late"
-      detail="We’re sorry. Wait, or cancel at no cost."
+      detail="We’re sorry for the wait."
       action={{ label: 'Cancel for free', onPress: onCancel }}
     />
   );

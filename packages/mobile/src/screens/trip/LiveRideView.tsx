@@ -9,9 +9,12 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout.tsx';
-import { ROUTE_DETENTS } from '../../components/map/sheetDetents.ts';
+import {
+  ROUTE_DETENTS,
+  type SheetDetents,
+} from '../../components/map/sheetDetents.ts';
 import { CancelRideButton } from '../../components/trip/CancelRideButton.tsx';
 import { DriverCard } from '../../components/trip/DriverCard.tsx';
 import { LateBanner } from '../../components/trip/LateBanner.tsx';
@@ -31,6 +34,13 @@ import { LiveArrivalPanel } from './LiveArrivalPanel.tsx';
 import { RideOptions } from './RideOptions.tsx';
 import { TripActions } from './TripActions.tsx';
 import { TripMap } from './TripMap.tsx';
+
+// Without a driver, the content would leave half of a tall screen's sheet empty.
+const TALL_SCREEN_HEIGHT = 800;
+const SHORT_CONTENT_DETENTS: SheetDetents = {
+  fractions: [0.2, 0.4, 0.75],
+  initialIndex: 1,
+};
 
 // These two read the clock themselves, so a tick re-renders nothing else.
 function LiveMatchingPanel({ ride }: { ride: Ride }) {
@@ -56,6 +66,8 @@ export function LiveRideView({ ride, onOpenSafety }: LiveRideViewProps) {
   const navigation = useNavigation();
   const [isFollowing, setIsFollowing] = useState(true);
   const { requestCancellation, dialogProps } = useCancelRide(ride);
+  const { height, fontScale } = useWindowDimensions();
+  const isTallScreen = height / fontScale >= TALL_SCREEN_HEIGHT;
   const phase = getRidePhase(ride);
 
   const cancelButton = (
@@ -63,14 +75,23 @@ export function LiveRideView({ ride, onOpenSafety }: LiveRideViewProps) {
   );
   const footersByPhase = {
     waiting: cancelButton,
-    assigned: <TripActions rideId={ride.id} onOpenSafety={onOpenSafety} />,
+    assigned: (
+      <>
+        <TripActions rideId={ride.id} onOpenSafety={onOpenSafety} />
+        {cancelButton}
+      </>
+    ),
     ended: <EndingActions ride={ride} />,
   };
 
   return (
     <>
       <MapSheetLayout
-        detents={ROUTE_DETENTS}
+        detents={
+          isTallScreen && phase !== 'assigned'
+            ? SHORT_CONTENT_DETENTS
+            : ROUTE_DETENTS
+        }
         contentKey={ride.status}
         renderMap={padding => (
           <TripMap
@@ -122,7 +143,6 @@ export function LiveRideView({ ride, onOpenSafety }: LiveRideViewProps) {
               {ride.pin !== null && <PickupPinCard pin={ride.pin} />}
               <TripFacts ride={ride} />
               <RideOptions ride={ride} />
-              {cancelButton}
             </>
           )}
           {phase === 'ended' && (

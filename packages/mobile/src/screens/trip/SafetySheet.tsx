@@ -61,7 +61,7 @@ interface SafetySheetProps {
 
 export function SafetySheet({ ride, isOpen, onClose }: SafetySheetProps) {
   const navigation = useNavigation();
-  const { links } = usePorts();
+  const { links, focusAccessibly } = usePorts();
   const callButtonRef = useRef<View>(null);
   const call = useMutation({
     mutationFn: () => links.openDialer(ride.emergencyNumber),
@@ -70,7 +70,7 @@ export function SafetySheet({ ride, isOpen, onClose }: SafetySheetProps) {
   useCarStreetUpdates(ride.id, isOpen);
 
   function handleOpened() {
-    callButtonRef.current?.focus();
+    if (callButtonRef.current) focusAccessibly(callButtonRef.current);
   }
 
   function handleClose() {

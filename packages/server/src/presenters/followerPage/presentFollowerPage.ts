@@ -35,6 +35,9 @@ function renderLiveTrip(state: FollowerState): Html {
       </div>
       <div id="explanation" role="status">${regions.explanation}</div>
       <div id="driver">${regions.driver}</div>
+      <p id="time-zone-note" class="note" hidden>
+        Times are local to the trip.
+      </p>
       <noscript><p class="note">Reload this page to update it.</p></noscript>
     </div>
     <div class="map-frame">

@@ -27,7 +27,7 @@ import {
 import { html, type Html } from './html.ts';
 
 const TRACK_WIDTH = 140;
-const TRACK_ROW_HEIGHT = 28;
+const TRACK_ROW_HEIGHT = 32;
 
 export type FollowedTrip = SharedTrip & TrackedTrip;
 

@@ -177,7 +177,7 @@ describe('explainStillCar', () => {
   it('attributes an old position to the connection when offline', () => {
     const viewer = { nowMs: REPORTED_AT_MS + 300_000, isOffline: true };
     expect(explainStillCar(createRoundTrip(), viewer).text).toBe(
-      'No connection. Position last updated 10:00 AM.'
+      'Offline. Position last updated 10:00 AM.'
     );
   });
 
