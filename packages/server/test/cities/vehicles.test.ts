@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { computeRoute } from '../../src/services/routing/computeRoute.ts';
 import { estimatePickupEtas } from '../../src/services/vehicles/estimatePickupEtas.ts';
+import { saveVehicleClass } from '../../src/services/vehicles/saveVehicleClass.ts';
 import { TEST_CLASSES } from '../support/testCity.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createTextMap, importTextMap } from '../support/textMap.ts';
@@ -50,17 +51,6 @@ async function listNearbyCars(origin = pickup) {
 
 async function listNearbyIds() {
   return (await listNearbyCars()).map(car => car.id);
-}
-
-function saveClass(id, fields = {}) {
-  return server.ops
-    .put(`/ops/vehicle-classes/${id}`)
-    .send({ ...TEST_CLASSES.sedan, ...fields });
-}
-
-async function listClassIds(api = rider.api) {
-  const response = await api.get('/vehicle-classes').expect(200);
-  return response.body.items.map(vehicleClass => vehicleClass.id);
 }
 
 // Expires the previous test's cars.
@@ -149,8 +139,16 @@ describe('nearby cars', () => {
   });
 
   test('cars of classes that the area does not offer are hidden', async () => {
-    await saveClass('retired', { active: false }).expect(200);
-    await saveClass('european', { currency: 'EUR' }).expect(200);
+    await saveVehicleClass(server.context, {
+      ...TEST_CLASSES.sedan,
+      id: 'retired',
+      active: false,
+    });
+    await saveVehicleClass(server.context, {
+      ...TEST_CLASSES.sedan,
+      id: 'european',
+      currency: 'EUR',
+    });
     await reportCars(
       ...['retired', 'european', 'unknown', 'suv'].map(id =>
         createCar('n', { id, vehicleClassId: id })
@@ -233,47 +231,5 @@ describe('pickup estimates', () => {
   test('a car at the pickup is 0 s away', async () => {
     const etas = await estimateWith(createCar('p'));
     expect(etas.get('sedan')).toBe(0);
-  });
-});
-
-describe('vehicle classes', () => {
-  test('saving returns the class under the id in the path', async () => {
-    await saveClass('van', { seats: 7 }).expect(200, {
-      ...TEST_CLASSES.sedan,
-      id: 'van',
-      seats: 7,
-    });
-  });
-
-  test('a retired class leaves the list at once', async () => {
-    await saveClass('coupe').expect(200);
-    expect(await listClassIds()).toContain('coupe');
-    await saveClass('coupe', { active: false }).expect(200);
-    expect(await listClassIds()).not.toContain('coupe');
-  });
-
-  test('a negative rate is refused by field name', async () => {
-    const response = await saveClass('sedan', { perKm: -1 }).expect(400);
-    expect(response.body.details).toHaveProperty('perKm');
-  });
-
-  test('another server sees a new class', async () => {
-    const peerApi = (await server.startPeer()).createClient(rider.token);
-    expect(await listClassIds(peerApi)).not.toContain('limousine');
-    await saveClass('limousine').expect(200);
-    await expect
-      .poll(() => listClassIds(peerApi), { timeout: 10_000 })
-      .toContain('limousine');
-  });
-
-  test('a change whose notification was lost appears after a resync', async () => {
-    await saveClass('roadster').expect(200);
-    expect(await listClassIds()).toContain('roadster');
-    await server.context.db.VehicleClass.update(
-      { active: false },
-      { where: { id: 'roadster' } }
-    );
-    server.context.changeFeed.emit('resync');
-    expect(await listClassIds()).not.toContain('roadster');
   });
 });

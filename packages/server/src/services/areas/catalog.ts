@@ -59,18 +59,6 @@ async function getCatalog(
   return entry.catalog;
 }
 
-/** Reloads on a miss: another server's notification may still be in transit. */
-async function findInCatalog<Item>(
-  context: ServiceContext,
-  selectItem: (catalog: Catalog) => Item | undefined,
-  transaction?: Transaction
-): Promise<Item | undefined> {
-  return (
-    selectItem(await getCatalog(context, transaction)) ??
-    selectItem(await loadCatalog(context.db, transaction))
-  );
-}
-
 /** Runs `writeRows` in a transaction and invalidates every server's cache. */
 export async function updateCatalog<Result>(
   db: Database,
@@ -100,11 +88,12 @@ export async function getArea(
   areaId: string,
   transaction?: Transaction
 ): Promise<ServiceArea> {
-  const area = await findInCatalog(
-    context,
-    ({ areas }) => areas.find(({ id }) => id === areaId),
-    transaction
-  );
+  const findArea = ({ areas }: Catalog) =>
+    areas.find(({ id }) => id === areaId);
+  // Reloads on a miss: another server's notification may still be in transit.
+  const area =
+    findArea(await getCatalog(context, transaction)) ??
+    findArea(await loadCatalog(context.db, transaction));
   if (!area) {
     throw createNotFoundError('service area');
   }
@@ -117,23 +106,6 @@ export async function listVehicleClasses(
   transaction?: Transaction
 ): Promise<VehicleClass[]> {
   return (await getCatalog(context, transaction)).vehicleClasses;
-}
-
-export async function getVehicleClass(
-  context: ServiceContext,
-  vehicleClassId: string,
-  transaction?: Transaction
-): Promise<VehicleClass> {
-  const vehicleClass = await findInCatalog(
-    context,
-    ({ vehicleClasses }) =>
-      vehicleClasses.find(({ id }) => id === vehicleClassId),
-    transaction
-  );
-  if (!vehicleClass) {
-    throw createNotFoundError('vehicle');
-  }
-  return vehicleClass;
 }
 
 /** The active classes that are priced in the area's currency. */
