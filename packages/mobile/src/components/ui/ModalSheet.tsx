@@ -5,7 +5,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useAppTheme } from '../../theme/useAppTheme.ts';
 import { useReduceMotion } from '../../theme/useReduceMotion.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -30,6 +32,8 @@ export function ModalSheet({
 }: ModalSheetProps) {
   const styles = useStyles();
   const reduceMotion = useReduceMotion();
+  const insets = useSafeAreaInsets();
+  const { minTargetSize } = useAppTheme();
   if (!isOpen) return null;
 
   return (
@@ -42,10 +46,7 @@ export function ModalSheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <GestureHandlerRootView
-          style={styles.container}
-          onAccessibilityEscape={onClose}
-        >
+        <GestureHandlerRootView onAccessibilityEscape={onClose}>
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
@@ -57,6 +58,7 @@ export function ModalSheet({
             accessibilityLabel={null}
             animateOnMount={!reduceMotion}
             enablePanDownToClose
+            topInset={insets.top + minTargetSize}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onClose={onClose}
@@ -88,7 +90,6 @@ export function ModalSheet({
 const useStyles = createStylesHook(
   ({ colors, space, minTargetSize }, insets) => ({
     scrim: { flex: 1, backgroundColor: colors.scrim },
-    container: { flex: 1, marginTop: insets.top + minTargetSize },
     content: {
       gap: space.md,
       paddingHorizontal: space.gutter,

@@ -8,12 +8,14 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.background]} />;
 }
 
-const useStyles = createStylesHook(({ colors, radii, shadows }) => ({
+const useStyles = createStylesHook(({ colors, radii, shadows, scheme }) => ({
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.canvas,
-    boxShadow: shadows.sheet,
+    // A shadow is invisible on the dark map, so an outline replaces it.
+    boxShadow:
+      scheme === 'dark' ? `0px 0px 0px 1px ${colors.rule}` : shadows.sheet,
   },
 }));

@@ -10,7 +10,7 @@ export function PendingDeletionScreen() {
         icon={Hourglass}
         tone="caution"
         title="Your account is being deleted"
-        message="We’ll erase it once your last trip is settled, within 30 days of your request. Until then you can pay and get help, but not book."
+        message="We’ll erase it once your last trip is settled. Until then you can pay and get help, but not book."
       />
     </RestrictedHomeLayout>
   );

@@ -10,12 +10,18 @@ import {
   recordNotificationShown,
   wasNotificationShown,
 } from '../../stores/notificationStore.ts';
+import { useRideStore } from '../../stores/rideStore.ts';
 import type { Tone } from '../../theme/tones.ts';
 import { callApi } from '../api/callApi.ts';
 import { isAppInBackground } from '../appState.ts';
 import { queryClient } from '../queryClient.ts';
 import { addFrameListener } from '../riderSocket.ts';
 import { getServerNowMs } from '../serverClock.ts';
+import {
+  findObsoleteNotices,
+  isProgressNotice,
+  matchesRideStatus,
+} from './obsoleteNotices.ts';
 
 const MIN_DISPLAYED_AGE_MS = 120_000;
 
@@ -34,16 +40,6 @@ const TONES_BY_KIND: Record<Notice['kind'], Tone> = {
   refunded: 'positive',
 };
 
-/** These describe a ride's progress, so any later notice makes them obsolete. */
-const PROGRESS_KINDS = new Set<Notice['kind']>([
-  'driver_assigned',
-  'driver_arrived',
-  'driver_dropped',
-  'late',
-  'no_driver_yet',
-  'reminder',
-]);
-
 function acknowledgeNotice({ id }: Notice) {
   recordNotificationShown(id);
   // After a failure the notice stays unread, and the next sync repeats this.
@@ -60,36 +56,31 @@ function formatNoticeDetail({ message, at }: Notice): string {
 export function startNoticeBanners(
   onOpen: (notice: Notice) => void
 ): () => void {
-  const latestNoticesByRideId = new Map<string | null, Notice>();
+  const progressNoticesByRideId = new Map<string, Notice>();
 
-  function discardIfProgress(notice: Notice) {
-    if (!PROGRESS_KINDS.has(notice.kind)) return;
-    dismissBanner(notice.id);
-    if (!notice.readAt && !wasNotificationShown(notice.id))
-      acknowledgeNotice(notice);
-  }
-
-  function discardSupersededNotice(notice: Notice) {
-    const latestNotice = latestNoticesByRideId.get(notice.rideId);
-    if (latestNotice && Date.parse(latestNotice.at) > Date.parse(notice.at)) {
-      discardIfProgress(notice);
-      return;
-    }
-    if (latestNotice && latestNotice.id !== notice.id)
-      discardIfProgress(latestNotice);
-    latestNoticesByRideId.set(notice.rideId, notice);
+  function withdrawProgressNotice(rideId: string) {
+    const notice = progressNoticesByRideId.get(rideId);
+    if (notice) dismissBanner(notice.id);
+    progressNoticesByRideId.delete(rideId);
   }
 
   function handleNotice(notice: Notice) {
     if (isAppInBackground()) return;
-    discardSupersededNotice(notice);
-    if (notice.readAt) return;
-    if (wasNotificationShown(notice.id)) {
+    const { id, rideId } = notice;
+    if (
+      rideId &&
+      isProgressNotice(notice) &&
+      progressNoticesByRideId.get(rideId)?.id !== id
+    ) {
+      withdrawProgressNotice(rideId);
+      progressNoticesByRideId.set(rideId, notice);
+    }
+    if (wasNotificationShown(id)) {
       acknowledgeNotice(notice);
       return;
     }
     showBanner({
-      id: notice.id,
+      id,
       title: notice.title,
       detail: formatNoticeDetail(notice),
       tone: TONES_BY_KIND[notice.kind],
@@ -103,7 +94,12 @@ export function startNoticeBanners(
       queryKey: ['notices'],
       queryFn: async () => {
         const { items } = await callApi(noticeEndpoints.listNotices);
-        [...items].reverse().forEach(handleNotice);
+        const obsoleteNotices = await findObsoleteNotices(items);
+        obsoleteNotices.forEach(acknowledgeNotice);
+        items
+          .filter(notice => !notice.readAt && !obsoleteNotices.includes(notice))
+          .reverse()
+          .forEach(handleNotice);
         return items;
       },
     });
@@ -112,6 +108,16 @@ export function startNoticeBanners(
   syncNotices();
   return combineCleanups(
     addFrameListener('ready', syncNotices),
-    addFrameListener('notice', ({ notice }) => handleNotice(notice))
+    addFrameListener('notice', ({ notice }) => handleNotice(notice)),
+    useRideStore.subscribe((state, previousState) => {
+      // Only a change counts, because a notice can arrive before its ride frame.
+      for (const [rideId, notice] of progressNoticesByRideId) {
+        const hasStatusChanged =
+          state.ridesById[rideId]?.status !==
+          previousState.ridesById[rideId]?.status;
+        if (hasStatusChanged && !matchesRideStatus(notice))
+          withdrawProgressNotice(rideId);
+      }
+    })
   );
 }
