@@ -30,7 +30,8 @@ export function usePaymentMethodActions() {
   async function deleteMethod(method: PaymentMethod): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${formatPaymentMethod(method)}?`,
-      message: 'A hold for a ride that you have already booked stays on it.',
+      message:
+        'You can add it again at any time. Rides you’ve already booked still go ahead.',
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',
       isDestructive: true,

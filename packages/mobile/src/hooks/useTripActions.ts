@@ -14,7 +14,7 @@ export function useTripActions(ride: Ride) {
     canBook: status === 'active' && !deletionRequestedAt,
     canRate: ride.status === 'completed' && !ride.rating,
     openDetail: () => navigation.navigate('TripDetail', { rideId }),
-    openRating: () => navigation.navigate('TripEnd', { rideId }),
+    openRating: () => navigation.navigate('TripEnd', { rideId }, { pop: true }),
     bookAgain: () =>
       startBooking({ trip: { pickup, stops, destination }, vehicleClassId }),
     bookReturn: () =>

@@ -6,5 +6,5 @@ export function formatPaymentMethod({
   brand,
   last4,
 }: PaymentMethodSummary): string {
-  return `${kind === 'wallet' ? 'Phone wallet' : brand} •••• ${last4}`;
+  return `${kind === 'wallet' ? 'Phone wallet' : brand} ••••\u00A0${last4}`;
 }

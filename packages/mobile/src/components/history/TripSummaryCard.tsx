@@ -22,7 +22,7 @@ function buildPlaceEntries(ride: Ride): TimelineEntry[] {
     marker: pin.kind,
     stopNumber: index,
     title: pin.label,
-    value: at ? formatClockTime(at, ride.utcOffsetMin) : undefined,
+    detail: at ? formatClockTime(at, ride.utcOffsetMin) : undefined,
   }));
 }
 

@@ -67,6 +67,8 @@ const useStyles = createStylesHook(({ colors, radii, space }) => ({
     gap: space.xs,
     padding: space.xl,
     overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.heroEnd,
     borderRadius: radii.hero,
     backgroundColor: colors.heroStart,
   },

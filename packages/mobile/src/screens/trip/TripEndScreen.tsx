@@ -1,5 +1,6 @@
 // The final fare, its payment and the rating. History reopens it to rate later.
 import { MAX_RATING_COMMENT_LENGTH } from '@evenfare/shared/contract/rideRequests';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Co2Card } from '../../components/history/Co2Card.tsx';
@@ -13,6 +14,7 @@ import { Button } from '../../components/ui/Button.tsx';
 import { ErrorText } from '../../components/ui/ErrorText.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { TextArea } from '../../components/ui/TextArea.tsx';
+import { TextButton } from '../../components/ui/TextButton.tsx';
 import { listFailedDebts } from '../../helpers/debts.ts';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.ts';
 import { useEmissionsSummary } from '../../hooks/useEmissionsSummary.ts';
@@ -92,6 +94,13 @@ export function TripEndScreen({ navigation, route }: ScreenProps<'TripEnd'>) {
           co2AvoidedG={ride.co2AvoidedG}
           scope="on this trip"
           factors={emissions}
+        />
+        <TextButton
+          label="Receipt and trip details"
+          icon={ReceiptText}
+          onPress={() =>
+            navigation.navigate('TripDetail', { rideId }, { pop: true })
+          }
         />
       </View>
     </Screen>

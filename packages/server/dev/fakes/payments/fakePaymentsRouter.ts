@@ -7,6 +7,7 @@ import {
 import { Router } from 'express';
 import { z } from 'zod';
 import { parseInput } from '../../../src/middleware/parseInput.ts';
+import { FONT_FILES } from '../../../src/services/receipts/receiptFonts.ts';
 import type { FakeLedger } from './fakeLedger.ts';
 import { renderFormPage } from './renderFormPage.ts';
 
@@ -26,10 +27,16 @@ export function createFakePaymentsRouter(ledger: FakeLedger): Router {
     response.removeHeader('X-Frame-Options');
     response.setHeader(
       'Content-Security-Policy',
-      "default-src 'none'; style-src 'unsafe-inline'"
+      "default-src 'none'; font-src 'self'; style-src 'unsafe-inline'"
     );
     response.type('html').send(renderFormPage(returnUrl, state));
   });
+
+  for (const [name, fontFile] of Object.entries(FONT_FILES)) {
+    router.get(`${FORM_PATH}/${name}.ttf`, (_request, response) => {
+      response.type('ttf').send(fontFile);
+    });
+  }
 
   router.get('/dev/ledger', async (request, response) => {
     const { rideId } = parseInput(ledgerQuerySchema, request.query);

@@ -17,6 +17,8 @@ function renderColorVariables(colors: Colors): string {
 }
 
 const STYLESHEET = `
+  @font-face { font-family: Inter; src: url(payment-form/regular.ttf); }
+  @font-face { font-family: Inter; src: url(payment-form/strong.ttf); font-weight: 600; }
   :root { color-scheme: light dark; ${renderColorVariables(COLORS_BY_SCHEME.light)} }
   @media (prefers-color-scheme: dark) {
     :root { ${renderColorVariables(COLORS_BY_SCHEME.dark)} }
@@ -64,7 +66,7 @@ export function renderFormPage(returnUrl: string, state: string): string {
     <style>${STYLESHEET}</style>
   </head>
   <body>
-    <main>
+    <main aria-label="Test cards">
       <h1>Choose a test card</h1>
       <p>A real provider asks for card details here. No money moves.</p>
       ${WORKING_CARDS.map(card => renderCard(card, 'card working')).join('')}

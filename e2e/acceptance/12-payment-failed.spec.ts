@@ -1,0 +1,51 @@
+import { getConfirmButton, openVehicleChoice } from '../pages/booking.ts';
+import {
+  chooseTestCard,
+  clickButton,
+  dismissBanners,
+  getTripCard,
+  getVisibleText,
+  markNoticesRead,
+} from '../pages/payments.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { openApp } from '../support/openApp.ts';
+
+test('a refused capture blocks booking until the card is updated', async ({
+  page,
+  backend,
+  rides,
+}) => {
+  const rider = await backend.signUpRider({ cardToken: 'tok_capture_refused' });
+  const ride = await rides.bookRide(rider);
+  await rides.advanceRide(ride, 'completed');
+  await markNoticesRead(rider);
+  await openApp(page, rider);
+
+  await clickButton(page, 'History');
+  await expect(getTripCard(page, 'Payment failed')).toBeVisible();
+  await clickButton(page, 'Back');
+  await openVehicleChoice(page, 'Union Station');
+  await expect(getConfirmButton(page)).toBeDisabled();
+
+  await clickButton(page, 'Update payment method');
+  await clickButton(page, 'Add card or wallet');
+  await expect(getVisibleText(page, /^Pay \$[\d.]+ now\?$/)).toBeVisible();
+  await clickButton(page, 'Continue');
+  await chooseTestCard(page, 'Visa •••• 4242');
+  await expect(getVisibleText(page, 'Payment received')).toBeVisible();
+  await dismissBanners(page);
+  await clickButton(page, 'Back');
+
+  await expect(
+    page.getByRole('button', { name: 'Pay with Visa •••• 4242' })
+  ).toBeVisible();
+  await getConfirmButton(page).click();
+  await expect(
+    page.getByRole('heading', { name: 'Finding a driver' })
+  ).toBeVisible();
+  expect(await backend.listLedgerEntries(ride)).toEqual([
+    ['authorize', ride.quotedFareCents],
+    ['release', ride.quotedFareCents],
+    ['charge', ride.quotedFareCents],
+  ]);
+});
