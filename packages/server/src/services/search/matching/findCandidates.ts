@@ -2,23 +2,22 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { deduplicateBy } from '../collections.ts';
 import type { IndexedEntry, NameIndex } from './nameIndex.ts';
-import { computePriorScore } from './ranking.ts';
 import type { Term } from './terms.ts';
 import type { Word } from './vocabulary.ts';
 
 export interface SearchScope {
   origin: Coordinate;
   isStreetsOnly: boolean;
+  /** Restricts the search to these entries. */
+  entryIds?: Set<number>;
 }
 
-const MAX_CANDIDATE_COUNT = 400;
-const THRESHOLD_SAMPLE_STEP = 10;
+const MAX_CANDIDATE_COUNT = 256;
+/** Scoring this few entries is cheaper than reading another word's entry list. */
+const MIN_FILTERED_COUNT = 32;
 
-/** The ids below `idLimit` of the entries that have a word from each of `wordSets`. */
-function intersectEntryIds(
-  wordSets: Iterable<Word>[],
-  idLimit: number
-): number[] {
+/** The ids below `idLimit` of the entries that may have a word from each of `wordSets`. */
+function intersectEntryIds(wordSets: Word[][], idLimit: number): number[] {
   const matchCounts = new Uint8Array(idLimit);
   let matchingIds: number[] = [];
 
@@ -38,58 +37,55 @@ function intersectEntryIds(
       // A location alone identifies nothing.
       if (wordSets.length > 1) countMatches(word.locatedEntryIds, setIndex);
     }
-    if (matchingIds.length === 0) break;
+    if (matchingIds.length <= MIN_FILTERED_COUNT) break;
   }
   return matchingIds;
-}
-
-/** Estimates the cutoff from a sample, which is much faster than sorting. */
-function keepMostProminent(
-  candidates: IndexedEntry[],
-  origin: Coordinate
-): IndexedEntry[] {
-  const scores = candidates.map(({ entry }) =>
-    computePriorScore(entry, origin)
-  );
-  const sample = Float64Array.from(
-    scores.filter((_, index) => index % THRESHOLD_SAMPLE_STEP === 0)
-  ).sort();
-  const minScore =
-    sample.at(-MAX_CANDIDATE_COUNT / THRESHOLD_SAMPLE_STEP) ?? -Infinity;
-  return candidates.filter((_, index) => (scores[index] ?? 0) >= minScore);
 }
 
 export function findCandidates(
   index: NameIndex,
   terms: Term[],
-  { origin, isStreetsOnly }: SearchScope
-): Set<IndexedEntry> {
-  const distinctTerms = deduplicateBy(terms, term => term.text);
-  const nameTerms = distinctTerms.filter(
+  { origin, isStreetsOnly, entryIds }: SearchScope
+): IndexedEntry[] {
+  const rarestFirst = deduplicateBy(terms, term => term.text).sort(
+    (a, b) => a.entryCount - b.entryCount
+  );
+  const nameTerms = rarestFirst.filter(
     ({ role }) => role === 'required' || role === 'continuation'
   );
-  const mandatoryTerms = distinctTerms.filter(
-    term => term.skipCost === Infinity
-  );
+  const mandatoryTerms = rarestFirst.filter(term => term.skipCost === Infinity);
   const broadTerms =
-    mandatoryTerms.length > 0 ? mandatoryTerms : nameTerms.slice(0, 1);
+    mandatoryTerms.length > 0
+      ? mandatoryTerms
+      : nameTerms
+          .toSorted((a, b) => Number(a.isStopWord) - Number(b.isStopWord))
+          .slice(0, 1);
   // When a filter leaves too many entries to score, the next, stricter one
   // recovers the close matches that lack prominence.
   const filters = [
-    broadTerms.map(term => term.matches.keys()),
+    broadTerms.map(term => [...term.matches.keys()]),
     nameTerms.map(term => term.prefixedWords),
     nameTerms.map(term => term.wholeWords),
   ];
 
-  const candidates: IndexedEntry[] = [];
-  for (const wordSets of filters) {
-    const entries = intersectEntryIds(
-      wordSets,
-      isStreetsOnly ? index.streetCount : index.entries.length
-    ).map(id => index.entries[id] as IndexedEntry);
-    if (entries.length <= MAX_CANDIDATE_COUNT)
-      return new Set([...candidates, ...entries]);
-    candidates.push(...keepMostProminent(entries, origin));
+  const idLimit = isStreetsOnly ? index.streetCount : index.entries.length;
+  const candidateIds: number[] = [];
+  // Each filter is a restriction of the previous one, so equal sizes mean equal filters.
+  for (const wordSets of deduplicateBy(filters, sets =>
+    sets.map(words => words.length).join()
+  )) {
+    const ids = intersectEntryIds(wordSets, idLimit).filter(
+      id => !entryIds || entryIds.has(id)
+    );
+    if (ids.length <= MAX_CANDIDATE_COUNT) {
+      candidateIds.push(...ids);
+      break;
+    }
+    candidateIds.push(
+      ...index.prominence.selectMostProminent(ids, origin, MAX_CANDIDATE_COUNT)
+    );
   }
-  return new Set(candidates);
+  return [...new Set(candidateIds)].map(
+    id => index.entries[id] as IndexedEntry
+  );
 }

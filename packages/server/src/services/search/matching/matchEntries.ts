@@ -1,14 +1,17 @@
 // Finds the entries whose names match a list of tokens.
+import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { SearchEntry } from '../searchEntry.ts';
 import { compareName } from './compareName.ts';
 import { COSTS } from './costs.ts';
 import { findCandidates, type SearchScope } from './findCandidates.ts';
 import type { NameIndex } from './nameIndex.ts';
-import { computePriorScore, type Relevance } from './ranking.ts';
+import { computeProminence, type Relevance } from './ranking.ts';
 import { createTerm, listRespacings, type Token } from './terms.ts';
 
 export interface EntryMatch extends Relevance {
   entry: SearchEntry;
+  /** `score` without the prominence of the entry. */
+  textScore: number;
 }
 
 /** Returns the best match of each entry, in no particular order. */
@@ -26,12 +29,22 @@ export function matchEntries(
       for (const name of names) {
         const relevance = compareName(terms, name, candidate);
         if (!relevance) continue;
+        const { completionCost, isGuess } = relevance;
+        const textScore = relevance.score - spacingCost;
         const score =
-          relevance.score +
-          computePriorScore(entry, scope.origin) -
-          spacingCost;
+          textScore +
+          computeProminence(
+            entry.importance,
+            computeDistanceM(scope.origin, entry)
+          );
         if (score > (matchesByEntry.get(entry)?.score ?? -Infinity)) {
-          matchesByEntry.set(entry, { ...relevance, entry, score });
+          matchesByEntry.set(entry, {
+            entry,
+            score,
+            textScore,
+            completionCost,
+            isGuess,
+          });
         }
       }
     }

@@ -3,6 +3,7 @@ import type { Category } from '../categories.ts';
 import type { SearchEntry } from '../searchEntry.ts';
 import type { Lexicon } from '../text/lexicon.ts';
 import { COSTS } from './costs.ts';
+import { ProminenceTable } from './prominenceTable.ts';
 import { Vocabulary, type Word } from './vocabulary.ts';
 
 export interface IndexedEntry {
@@ -19,6 +20,7 @@ export interface NameIndex {
   /** The streets have the ids below this. */
   streetCount: number;
   vocabulary: Vocabulary;
+  prominence: ProminenceTable;
 }
 
 const MIN_ACRONYM_IMPORTANCE = 0.55;
@@ -62,6 +64,7 @@ export class NameIndexBuilder {
       streetCount: this.entries.filter(
         ({ entry }) => entry.category === 'street'
       ).length,
+      prominence: new ProminenceTable(this.entries.map(({ entry }) => entry)),
       vocabulary: new Vocabulary([...this.wordsByText.values()], this.lexicon),
     };
   }

@@ -1,7 +1,4 @@
 // Scores importance and nearness, and selects the best matches.
-import type { Coordinate } from '@evenfare/shared/contract/places';
-import { computeDistanceM } from '@evenfare/shared/geo/distance';
-import type { SearchEntry } from '../searchEntry.ts';
 import { COSTS, IMPORTANCE_WEIGHT } from './costs.ts';
 
 export interface Relevance {
@@ -16,23 +13,14 @@ export interface Relevance {
 const RESERVED_WHOLE_MATCH_COUNT = 3;
 const MAX_GUESS_SCORE_GAP = 0.45;
 
-export function computeDistanceCost(
-  origin: Coordinate,
-  point: Coordinate
+/** The part of a score that does not depend on the query text. */
+export function computeProminence(
+  importance: number,
+  distanceM: number
 ): number {
   return (
-    COSTS.perDistanceDoubling *
-    Math.log2(1 + computeDistanceM(origin, point) / 1000)
-  );
-}
-
-/** The part of the score that does not depend on the query text. */
-export function computePriorScore(
-  entry: SearchEntry,
-  origin: Coordinate
-): number {
-  return (
-    IMPORTANCE_WEIGHT * entry.importance - computeDistanceCost(origin, entry)
+    IMPORTANCE_WEIGHT * importance -
+    COSTS.perDistanceDoubling * Math.log2(1 + distanceM / 1000)
   );
 }
 

@@ -30,6 +30,8 @@ export interface WordLookup {
   wholeWords: Word[];
   /** The words that the text spells or begins, without a typo. */
   prefixedWords: Word[];
+  /** How many entries have one of the matching words in their name. */
+  entryCount: number;
 }
 
 interface Spelling {
@@ -50,11 +52,10 @@ function computeCharacterMask(text: string): number {
   return mask;
 }
 
-function hasAtMostBits(mask: number, maxCount: number): boolean {
-  let remainingBits = mask;
-  for (let count = 0; count < maxCount; count++)
-    remainingBits &= remainingBits - 1;
-  return remainingBits === 0;
+function hasAtMostBits(mask: number, maxCount: 1 | 2): boolean {
+  const withoutOneBit = mask & (mask - 1);
+  const withoutTwoBits = withoutOneBit & (withoutOneBit - 1);
+  return (maxCount === 1 ? withoutOneBit : withoutTwoBits) === 0;
 }
 
 function keepCheaperMatch(
@@ -105,7 +106,8 @@ export class Vocabulary {
 
   private computeLookup(typed: string): WordLookup {
     const matches = new Map<Word, WordMatch>();
-    for (const { text, word, cost } of this.listSpellingsWithPrefix(typed)) {
+    const { start, end } = this.findPrefixRange(typed);
+    for (const { text, word, cost } of this.spellings.slice(start, end)) {
       keepCheaperMatch(matches, word, { cost, isPrefix: text !== typed });
     }
     const prefixedWords = [...matches.keys()];
@@ -116,14 +118,18 @@ export class Vocabulary {
     const minLength = matches.size > 0 ? MIN_TYPO_LENGTH : MIN_TYPO_LENGTH - 1;
     if (typed.length >= minLength && !/\d/.test(typed))
       this.addTypoMatches(typed, matches);
-    return { matches, wholeWords, prefixedWords };
+    const entryCount = [...matches.keys()].reduce(
+      (count, word) => count + word.namedEntryIds.length,
+      0
+    );
+    return { matches, wholeWords, prefixedWords, entryCount };
   }
 
-  private listSpellingsWithPrefix(prefix: string): Spelling[] {
-    return this.spellings.slice(
-      this.findLowerBound(prefix),
-      this.findLowerBound(`${prefix}\uffff`)
-    );
+  private findPrefixRange(prefix: string): { start: number; end: number } {
+    return {
+      start: this.findLowerBound(prefix),
+      end: this.findLowerBound(`${prefix}\uffff`),
+    };
   }
 
   private findLowerBound(text: string): number {
@@ -137,31 +143,36 @@ export class Vocabulary {
     return low;
   }
 
+  /** The spellings that share enough characters with `typed` to be within `maxEdits`. */
+  private listTypoCandidates(typed: string, maxEdits: 1 | 2): Spelling[] {
+    const { characterMasks, spellings } = this;
+    const typedMask = computeCharacterMask(typed);
+    const sameInitial = this.findPrefixRange(typed.charAt(0));
+    const candidates: Spelling[] = [];
+    for (let index = 0; index < characterMasks.length; index++) {
+      const mask = characterMasks[index] ?? 0;
+      if (!hasAtMostBits(typedMask & ~mask, maxEdits)) continue;
+      const mayBeLonger = index >= sameInitial.start && index < sameInitial.end;
+      if (mayBeLonger || hasAtMostBits(mask & ~typedMask, maxEdits)) {
+        candidates.push(spellings[index] as Spelling);
+      }
+    }
+    return candidates;
+  }
+
   private addTypoMatches(typed: string, matches: Map<Word, WordMatch>): void {
     const maxEdits = typed.length >= MIN_SECOND_TYPO_LENGTH ? 2 : 1;
-    const typedMask = computeCharacterMask(typed);
-
-    function addMatch(
-      { word, cost }: Spelling,
-      editCount: number,
-      isPrefix: boolean
-    ): void {
-      if (editCount === 0 || editCount > maxEdits) return;
+    for (const { text, word, cost } of this.listTypoCandidates(
+      typed,
+      maxEdits
+    )) {
+      const { toWord, toPrefix } = computeEditDistances(typed, text, maxEdits);
+      // A mistyped prefix with another first letter would match too much.
+      const isPrefix = toPrefix < toWord && text[0] === typed[0];
+      const editCount = isPrefix ? toPrefix : toWord;
+      if (editCount === 0 || editCount > maxEdits) continue;
       const typoCost = COSTS.firstTypo + COSTS.furtherTypo * (editCount - 1);
       keepCheaperMatch(matches, word, { cost: cost + typoCost, isPrefix });
-    }
-
-    for (let index = 0; index < this.characterMasks.length; index++) {
-      const mask = this.characterMasks[index] ?? 0;
-      const spelling =
-        hasAtMostBits(typedMask & ~mask, maxEdits) && this.spellings[index];
-      if (!spelling || spelling.text.length < typed.length - maxEdits) continue;
-      // A mistyped prefix with another first letter would match too much.
-      const canBePrefix = spelling.text[0] === typed[0];
-      if (!canBePrefix && !hasAtMostBits(mask & ~typedMask, maxEdits)) continue;
-      const { toWord, toPrefix } = computeEditDistances(typed, spelling.text);
-      addMatch(spelling, toWord, false);
-      if (canBePrefix) addMatch(spelling, toPrefix, true);
     }
   }
 }

@@ -3,6 +3,7 @@ import type { Coordinate } from '@evenfare/shared/contract/places';
 import type { Database } from '../../../db/database.ts';
 import type { CityIndex } from '../cityIndex.ts';
 import type { FoundPlace } from '../describePlace.ts';
+import type { SearchScope } from '../matching/findCandidates.ts';
 import { matchEntries, type EntryMatch } from '../matching/matchEntries.ts';
 import type { Relevance } from '../matching/ranking.ts';
 import type { Token } from '../matching/terms.ts';
@@ -36,7 +37,7 @@ function listLenientVariants(tokens: Token[]): Token[][] {
 export function matchPhrase(
   search: CitySearch,
   tokens: Token[],
-  { isStreetsOnly }: { isStreetsOnly: boolean }
+  scope: Omit<SearchScope, 'origin'>
 ): EntryMatch[] {
   const { city, origin, qualifiers, allowsUnknownWord } = search;
   const qualifierTokens = tokenizePhrase(
@@ -47,8 +48,8 @@ export function matchPhrase(
   return (allowsUnknownWord ? listLenientVariants(tokens) : [tokens]).flatMap(
     variant =>
       matchEntries(city.names, [...variant, ...qualifierTokens], {
+        ...scope,
         origin,
-        isStreetsOnly,
       })
   );
 }

@@ -1,9 +1,10 @@
 // Reads the query as a house number on a street.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { selectAddressesByNumber } from '../addressTable.ts';
 import { groupBy } from '../collections.ts';
 import { COSTS } from '../matching/costs.ts';
-import { computeDistanceCost, selectBest } from '../matching/ranking.ts';
+import { computeProminence, selectBest } from '../matching/ranking.ts';
 import type { SearchAddress } from '../searchEntry.ts';
 import { formatStreetAddress, type HouseNumber } from '../text/houseNumber.ts';
 import {
@@ -77,7 +78,7 @@ async function suggestForReading(
   const addressesByStreetId = groupBy(addresses, address => address.streetId);
 
   return streetMatches.flatMap(
-    ({ entry: street, score, isGuess, completionCost }) => {
+    ({ entry: street, textScore, isGuess, completionCost }) => {
       const streetAddresses = addressesByStreetId.get(street.id) ?? [];
       const mappedMatches = matchMappedAddresses(streetAddresses, reading);
       const isEstimate =
@@ -90,12 +91,16 @@ async function suggestForReading(
             },
           ]
         : mappedMatches;
-      // The distance to the address replaces the distance to the middle of its street.
-      const streetScore =
-        score - reading.cost + computeDistanceCost(origin, street);
+
       return matches.map(match => ({
         score:
-          streetScore - match.cost - computeDistanceCost(origin, match.point),
+          textScore -
+          reading.cost -
+          match.cost +
+          computeProminence(
+            street.importance,
+            computeDistanceM(origin, match.point)
+          ),
         isGuess: isGuess || isEstimate || reading.cost > 0,
         completionCost,
         place: {

@@ -1,11 +1,8 @@
 // Reads the query as two streets that meet.
-import { COSTS, IMPORTANCE_WEIGHT } from '../matching/costs.ts';
+import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import { COSTS } from '../matching/costs.ts';
 import { matchEntries } from '../matching/matchEntries.ts';
-import {
-  computeDistanceCost,
-  computePriorScore,
-  selectBest,
-} from '../matching/ranking.ts';
+import { computeProminence, selectBest } from '../matching/ranking.ts';
 import type { Token } from '../matching/terms.ts';
 import {
   matchPhrase,
@@ -29,30 +26,28 @@ function suggestForStreets(
     matchEntries(city.names, firstTokens, { origin, isStreetsOnly: true }),
     FIRST_STREET_COUNT
   );
-  if (firstMatches.length === 0) return [];
+  const entryIds = new Set(
+    firstMatches.flatMap(({ entry }) =>
+      entry.crossings.map(({ streetId }) => streetId)
+    )
+  );
+  if (entryIds.size === 0) return [];
   const secondMatchesById = new Map(
-    matchPhrase(search, secondTokens, { isStreetsOnly: true }).map(match => [
-      match.entry.id,
-      match,
-    ])
+    matchPhrase(search, secondTokens, { isStreetsOnly: true, entryIds }).map(
+      match => [match.entry.id, match]
+    )
   );
 
   return firstMatches.flatMap(first =>
     first.entry.crossings.flatMap(point => {
       const second = secondMatchesById.get(point.streetId);
       if (!second) return [];
-      const textScore =
-        first.score -
-        computePriorScore(first.entry, origin) +
-        second.score -
-        computePriorScore(second.entry, origin);
+      const textScore = first.textScore + second.textScore - cost;
       const importance = (first.entry.importance + second.entry.importance) / 2;
       return {
         score:
-          textScore -
-          cost +
-          IMPORTANCE_WEIGHT * importance -
-          computeDistanceCost(origin, point),
+          textScore +
+          computeProminence(importance, computeDistanceM(origin, point)),
         isGuess: first.isGuess || second.isGuess || cost > 0,
         completionCost: second.completionCost,
         place: {

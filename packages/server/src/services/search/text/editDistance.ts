@@ -1,8 +1,13 @@
 /**
  * Counts the insertions, deletions, substitutions and transpositions that turn
- * `typed` into `word`, and into the closest prefix of `word`.
+ * `typed` into `word`, and into the closest prefix of `word`. Counts above
+ * `maxEdits` are not exact.
  */
-export function computeEditDistances(typed: string, word: string) {
+export function computeEditDistances(
+  typed: string,
+  word: string,
+  maxEdits: number
+) {
   let rowBeforePrevious: number[] = [];
   let previousRow: number[] = [];
   for (let column = 0; column <= word.length; column++)
@@ -25,6 +30,9 @@ export function computeEditDistances(typed: string, word: string) {
           isTransposed ? (rowBeforePrevious[column - 2] ?? 0) + 1 : row + column
         )
       );
+    }
+    if (currentRow.every(editCount => editCount > maxEdits)) {
+      return { toWord: Infinity, toPrefix: Infinity };
     }
     rowBeforePrevious = previousRow;
     previousRow = currentRow;
