@@ -11,7 +11,11 @@ import { startRideSync } from '../services/rideSync.ts';
 import { startChatDelivery } from '../services/support/chatDelivery.ts';
 import { startSupportSync } from '../services/support/supportQueries.ts';
 import { useSessionStore } from '../stores/sessionStore.ts';
-import { openMessageTarget, openNoticeTarget } from './notificationTargets.ts';
+import {
+  openMessageTarget,
+  openNoticeTarget,
+  startVisibleRideTracking,
+} from './notificationTargets.ts';
 
 export function SessionEffects() {
   const ports = usePorts();
@@ -26,6 +30,7 @@ export function SessionEffects() {
   useEffect(() => startPaymentMethodSync(ports.secureForm), [ports]);
   useEffect(() => startSupportSync(), []);
   useEffect(() => startChatDelivery(), []);
+  useEffect(() => startVisibleRideTracking(), []);
   useEffect(() => startNoticeBanners(openNoticeTarget), []);
   useEffect(() => startMessageBanners(ports.push, openMessageTarget), [ports]);
   useEffect(() => startPushRegistration(ports), [ports]);

@@ -1,6 +1,7 @@
-// Opens the screen that a notification banner refers to.
+// Connects notification banners to the screens that they refer to.
 import type { Notice } from '@evenfare/shared/contract/notices';
 import type { PushMessage } from '../ports/push.ts';
+import { setVisibleRideId } from '../stores/notificationStore.ts';
 import { navigationRef } from './navigationRef.ts';
 
 export function openNoticeTarget({ kind, rideId }: Notice): void {
@@ -26,4 +27,11 @@ export function openMessageTarget({ ticketId, rideId }: PushMessage): void {
   } else if (rideId) {
     navigationRef.navigate('LiveTrip', { rideId }, { pop: true });
   }
+}
+
+export function startVisibleRideTracking(): () => void {
+  return navigationRef.addListener('state', () => {
+    const route = navigationRef.getCurrentRoute();
+    setVisibleRideId(route?.name === 'LiveTrip' ? route.params.rideId : null);
+  });
 }

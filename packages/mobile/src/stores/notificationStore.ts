@@ -8,11 +8,18 @@ interface NotificationState {
   shownIds: string[];
   /** The ticket whose chat is on screen. Its replies need no banner. */
   visibleTicketId: string | null;
+  /** The ride whose live trip is on screen. Its progress needs no banner. */
+  visibleRideId: string | null;
   isPushDenied: boolean;
 }
 
 export const useNotificationStore = createRiderStore<NotificationState>(
-  { shownIds: [], visibleTicketId: null, isPushDenied: false },
+  {
+    shownIds: [],
+    visibleTicketId: null,
+    visibleRideId: null,
+    isPushDenied: false,
+  },
   {
     name: 'notifications',
     version: 1,
@@ -33,4 +40,8 @@ export function recordNotificationShown(id: string): void {
 
 export function setVisibleTicketId(visibleTicketId: string | null): void {
   useNotificationStore.setState({ visibleTicketId });
+}
+
+export function setVisibleRideId(visibleRideId: string | null): void {
+  useNotificationStore.setState({ visibleRideId });
 }

@@ -2,7 +2,7 @@
 import type { ColorScheme } from '@evenfare/shared/design/colors';
 import { createPersistedStore } from './createPersistedStore.ts';
 
-export type AppearancePreference = ColorScheme | 'system';
+type AppearancePreference = ColorScheme | 'system';
 
 export const usePreferencesStore = createPersistedStore<{
   appearance: AppearancePreference;

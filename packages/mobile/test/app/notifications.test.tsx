@@ -1,6 +1,7 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { act, screen } from '@testing-library/react-native';
 import { buildAssignedRide } from '../support/buildRide.ts';
+import { buildUser } from '../support/buildUser.ts';
 import {
   advanceTime,
   createFakeBackend,
@@ -82,6 +83,13 @@ describe('a stored notice', () => {
 
     expect(screen.queryByText('Refund sent')).toBeNull();
   });
+});
+
+describe('a stored progress notice', () => {
+  // Home would open the live trip, which shows progress in place of a banner.
+  beforeEach(() => {
+    backend = createFakeBackend(buildUser({ status: 'blocked' }));
+  });
 
   it.each([
     ['arrived', 1],
@@ -136,6 +144,17 @@ describe('a live notice', () => {
     await act(async () => backend.socket.emitFrame({ type: 'ride', ride }));
 
     expect(screen.queryByText('Your car is here')).toBeNull();
+  });
+
+  it('about an arrival raises no banner over that ride’s live trip', async () => {
+    const ride = buildAssignedRide({ status: 'arrived' });
+    backend.api.setResponse(endpoints.getRide, ride);
+    await navigateTo('LiveTrip', { rideId: ride.id });
+
+    await deliverNotice('socket', buildArrivalNotice(ride));
+
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+    expect(backend.api.listRequests(endpoints.markNoticeRead)).toHaveLength(1);
   });
 
   it('is removed after 10 s', async () => {

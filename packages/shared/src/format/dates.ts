@@ -31,7 +31,7 @@ export function formatLongDay(instant: Instant, utcOffsetMin: number): string {
 }
 
 /** "Today", "Tomorrow", "Sun, Mar 14", or "Mar 14, 2026" in another year. */
-export function formatDay(
+function formatDay(
   instant: Instant,
   utcOffsetMin: number,
   nowMs: number

@@ -1,7 +1,7 @@
 // Formats distances, masses and counts.
 import type { DistanceUnit } from '../contract/areas.ts';
 
-export const METERS_PER_UNIT: Record<DistanceUnit, number> = {
+const METERS_PER_UNIT: Record<DistanceUnit, number> = {
   km: 1000,
   mi: 1609.344,
 };

@@ -10,7 +10,7 @@ const CURRENCIES_BY_EXPONENT = new Map([
 // Constructing a NumberFormat costs far more than using one.
 const formatsByCurrency = new Map<string, Intl.NumberFormat>();
 
-export function getCurrencyExponent(currency: string): number {
+function getCurrencyExponent(currency: string): number {
   for (const [exponent, currencies] of CURRENCIES_BY_EXPONENT) {
     if (currencies.includes(currency)) return exponent;
   }

@@ -8,6 +8,7 @@ import { combineCleanups } from '../../helpers/combineCleanups.ts';
 import { dismissBanner, showBanner } from '../../stores/bannerStore.ts';
 import {
   recordNotificationShown,
+  useNotificationStore,
   wasNotificationShown,
 } from '../../stores/notificationStore.ts';
 import { useRideStore } from '../../stores/rideStore.ts';
@@ -46,6 +47,13 @@ function acknowledgeNotice({ id }: Notice) {
   callApi(noticeEndpoints.markNoticeRead, { params: { id } }).catch(() => {});
 }
 
+function isShownByLiveTrip(notice: Notice): boolean {
+  return (
+    isProgressNotice(notice) &&
+    notice.rideId === useNotificationStore.getState().visibleRideId
+  );
+}
+
 function formatNoticeDetail({ message, at }: Notice): string {
   const nowMs = getServerNowMs();
   return nowMs - Date.parse(at) < MIN_DISPLAYED_AGE_MS
@@ -75,7 +83,9 @@ export function startNoticeBanners(
       withdrawProgressNotice(rideId);
       progressNoticesByRideId.set(rideId, notice);
     }
-    if (wasNotificationShown(id)) {
+    // Its push message may have arrived first and raised a banner.
+    if (isShownByLiveTrip(notice)) dismissBanner(id);
+    if (isShownByLiveTrip(notice) || wasNotificationShown(id)) {
       acknowledgeNotice(notice);
       return;
     }
@@ -109,6 +119,9 @@ export function startNoticeBanners(
   return combineCleanups(
     addFrameListener('ready', syncNotices),
     addFrameListener('notice', ({ notice }) => handleNotice(notice)),
+    useNotificationStore.subscribe(({ visibleRideId }) => {
+      if (visibleRideId) withdrawProgressNotice(visibleRideId);
+    }),
     useRideStore.subscribe((state, previousState) => {
       // Only a change counts, because a notice can arrive before its ride frame.
       for (const [rideId, notice] of progressNoticesByRideId) {
