@@ -8,7 +8,7 @@ import { runReactNativeCli } from './runReactNativeCli.mts';
 interface PackageManifest {
   dependencies?: Record<string, string>;
   /** React Native itself has no `name` here. */
-  codegenConfig?: { name?: string };
+  codegenConfig?: { name?: string; includesGeneratedCode?: boolean };
 }
 
 interface AutolinkingConfig {
@@ -29,7 +29,13 @@ function listNativeModules() {
         `../../node_modules/${packageName}`
       );
       return codegenConfig?.name
-        ? [{ packageName, specName: codegenConfig.name }]
+        ? [
+            {
+              packageName,
+              specName: codegenConfig.name,
+              includesGeneratedCode: codegenConfig.includesGeneratedCode,
+            },
+          ]
         : [];
     }
   );
@@ -62,7 +68,9 @@ export function checkCodegen(
     recursive: true,
     encoding: 'utf8',
   });
-  const nativeModules = listNativeModules();
+  const nativeModules = listNativeModules().filter(
+    nativeModule => !nativeModule.includesGeneratedCode
+  );
   for (const { packageName, specName } of nativeModules) {
     assert(
       generatedPaths.some(generatedPath => generatedPath.includes(specName)),
