@@ -6,6 +6,11 @@ import { computePolygonArea } from '../geo/polygon.ts';
 
 export const OUTSIDE_AREA_MESSAGE = 'Not available here yet';
 
+export interface CoverageArea {
+  polygon: AreaPolygon;
+  active: boolean;
+}
+
 /** A border counts as inside; a hole does not. */
 export function isInsidePolygon(
   polygon: AreaPolygon,
@@ -15,9 +20,10 @@ export function isInsidePolygon(
 }
 
 /** Returns the smallest active area that contains `coordinate`. */
-export function findCoveringArea<
-  Area extends { polygon: AreaPolygon; active: boolean },
->(areas: readonly Area[], coordinate: Coordinate): Area | null {
+export function findCoveringArea<Area extends CoverageArea>(
+  areas: readonly Area[],
+  coordinate: Coordinate
+): Area | null {
   const [smallestArea] = areas
     .filter(area => area.active && isInsidePolygon(area.polygon, coordinate))
     .sort(

@@ -67,7 +67,7 @@ export const LABEL_RULES = [
   defineRule('place', 8, 'place=city', { class: 'city' }),
   defineRule('place', 9, 'place=town', { class: 'town' }),
   defineRule('place', 11, 'place=village', { class: 'village' }),
-  defineRule('place', 11, 'place=suburb|borough', { class: 'suburb' }),
+  defineRule('place', 10, 'place=suburb|borough', { class: 'suburb' }),
   defineRule('place', 12, 'place=neighbourhood|quarter|hamlet', {
     class: 'neighborhood',
   }),
