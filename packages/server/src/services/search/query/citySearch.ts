@@ -2,6 +2,7 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import type { Database } from '../../../db/database.ts';
 import type { CityIndex } from '../cityIndex.ts';
+import { deduplicateBy } from '../collections.ts';
 import type { FoundPlace } from '../describePlace.ts';
 import type { SearchScope } from '../matching/findCandidates.ts';
 import { matchEntries, type EntryMatch } from '../matching/matchEntries.ts';
@@ -24,13 +25,19 @@ export interface Suggestion extends Relevance {
   place: FoundPlace;
 }
 
-const MAX_LENIENT_TOKEN_COUNT = 8;
+const MAX_LENIENT_VARIANT_COUNT = 4;
 
-function listLenientVariants(tokens: Token[]): Token[][] {
-  if (tokens.length < 2 || tokens.length > MAX_LENIENT_TOKEN_COUNT) return [];
-  return tokens.map((token, index) =>
-    tokens.with(index, { ...token, role: 'ignored' })
-  );
+/** `tokens` with one of them ignored. The rarest words are the likeliest mistakes. */
+function listLenientVariants({ names }: CityIndex, tokens: Token[]): Token[][] {
+  if (tokens.length < 2) return [];
+  const countEntries = ({ text }: Token) =>
+    names.vocabulary.lookUpWord(text).entryCount;
+  return deduplicateBy(tokens, token => token.text)
+    .sort((a, b) => countEntries(a) - countEntries(b))
+    .slice(0, MAX_LENIENT_VARIANT_COUNT)
+    .map(token =>
+      tokens.with(tokens.indexOf(token), { ...token, role: 'ignored' })
+    );
 }
 
 /** Matches `tokens`, followed by the qualifiers of the query. */
@@ -45,11 +52,12 @@ export function matchPhrase(
     qualifiers.join(' '),
     'optional'
   );
-  return (allowsUnknownWord ? listLenientVariants(tokens) : [tokens]).flatMap(
-    variant =>
-      matchEntries(city.names, [...variant, ...qualifierTokens], {
-        ...scope,
-        origin,
-      })
+  return (
+    allowsUnknownWord ? listLenientVariants(city, tokens) : [tokens]
+  ).flatMap(variant =>
+    matchEntries(city.names, [...variant, ...qualifierTokens], {
+      ...scope,
+      origin,
+    })
   );
 }
