@@ -2,7 +2,7 @@
 // console and browser tests can change it while the app runs in another frame.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 
-export const DEVICE_SETTINGS_KEY = 'evenfare-dev.device';
+const DEVICE_SETTINGS_KEY = 'evenfare-dev.device';
 
 export interface DeviceSettings {
   location: 'granted' | 'denied' | 'timeout' | 'coarse';
