@@ -46,3 +46,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Unlike a phone, a browser scrolls a clipped view to reveal its focused child. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
