@@ -101,5 +101,6 @@ test('the CO₂ estimate shows in total and on the trip', async ({
   await expect(
     getVisibleText(page, `${mass} of CO₂ avoided on this trip`)
   ).toBeVisible();
+  await clickButton(page, /See how we estimate this/);
   await expect(getVisibleText(page, /an estimate.+249 g per km/)).toBeVisible();
 });

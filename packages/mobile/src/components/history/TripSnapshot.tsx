@@ -8,8 +8,6 @@ import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { AreaMap } from '../map/AreaMap.tsx';
 import { MapCredit } from '../map/MapCredit.tsx';
 
-const MAP_PADDING = { top: 28, right: 28, bottom: 36, left: 28 };
-
 interface TripSnapshotProps {
   ride: Ride;
   tilePathTemplate: string | null;
@@ -30,7 +28,6 @@ export function TripSnapshot({ ride, tilePathTemplate }: TripSnapshotProps) {
       <AreaMap
         {...content}
         tilePathTemplate={tilePathTemplate}
-        padding={MAP_PADDING}
         isInteractive={false}
         accessibilityLabel="Map of the route"
       />
@@ -43,7 +40,7 @@ export function TripSnapshot({ ride, tilePathTemplate }: TripSnapshotProps) {
 
 const useStyles = createStylesHook(({ colors, radii, space }) => ({
   frame: {
-    height: 190,
+    height: 210,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.rule,

@@ -110,5 +110,5 @@ export function TripEndScreen({ navigation, route }: ScreenProps<'TripEnd'>) {
 const useStyles = createStylesHook(({ space }) => ({
   sections: { gap: space.xl },
   payment: { gap: space.md },
-  ratingForm: { gap: space.xs },
+  ratingForm: { gap: space.sm },
 }));

@@ -1,4 +1,5 @@
 // Exports a rider's completed trips and cancellation fees for an expense claim.
+import assert from 'node:assert/strict';
 import { CHARGE_STATUS_LABELS } from '@evenfare/shared/format/charges';
 import { formatIsoDate } from '@evenfare/shared/format/dates';
 import { RIDE_STATUS_LABELS } from '@evenfare/shared/format/labels';
@@ -19,6 +20,7 @@ import { loadRidePaymentStates } from '../payments/loadRidePaymentStates.ts';
 import { buildReceiptNumber } from './receiptNumber.ts';
 
 const DAY_S = 86_400;
+const BATCH_SIZE = 200;
 
 const COLUMNS = [
   'Date',
@@ -33,6 +35,8 @@ const COLUMNS = [
   'Payment',
   'Receipt number',
 ] as const;
+
+type ExportRecord = Record<(typeof COLUMNS)[number], string>;
 
 interface DateRange {
   from: string;
@@ -81,7 +85,7 @@ function findRidesNear(
 function buildRecord(
   ride: RideAttributes,
   paymentState: RidePaymentState
-): Record<(typeof COLUMNS)[number], string> {
+): ExportRecord {
   const { date, time } = getLocalStart(ride);
   const charges = summarizeRideCharges({
     ...paymentState,
@@ -104,6 +108,24 @@ function buildRecord(
   };
 }
 
+/** Works in batches, so that a long history does not block the event loop. */
+async function buildRecords(
+  context: ServiceContext,
+  rides: RideAttributes[]
+): Promise<ExportRecord[]> {
+  const records: ExportRecord[] = [];
+  for (let offset = 0; offset < rides.length; offset += BATCH_SIZE) {
+    const batch = rides.slice(offset, offset + BATCH_SIZE);
+    const paymentStates = await loadRidePaymentStates(context, batch);
+    for (const ride of batch) {
+      const paymentState = paymentStates.get(ride.id);
+      assert(paymentState, `No payment state was loaded for ride ${ride.id}`);
+      records.push(buildRecord(ride, paymentState));
+    }
+  }
+  return records;
+}
+
 /** `from` and `to` are inclusive dates in each pickup's zone. */
 export async function exportRidesCsv(
   context: ServiceContext,
@@ -117,15 +139,12 @@ export async function exportRidesCsv(
     );
   }
   const rides = await findRidesNear(context, userId, { from, to });
-  const paymentStates = await loadRidePaymentStates(context, rides);
-  const records = rides
-    .flatMap(ride => {
-      const paymentState = paymentStates.get(ride.id);
-      return paymentState ? [buildRecord(ride, paymentState)] : [];
-    })
-    .filter(record => record.Date >= from && record.Date <= to);
+  const records = await buildRecords(context, rides);
+  const recordsInRange = records.filter(
+    record => record.Date >= from && record.Date <= to
+  );
 
-  return stringify(records, {
+  return stringify(recordsInRange, {
     columns: COLUMNS,
     header: true,
     bom: true,
