@@ -61,3 +61,127 @@ export const ENGLISH_TOWN = {
     'Parker Street': ['3'],
   },
 };
+
+/** Each kind of query, with the label that each of its examples must find first. */
+export const QUERY_KINDS = [
+  [
+    'a prefix',
+    {
+      'museum of nat': 'Museum of Natural History',
+      '855 fai': '855 Fairview Avenue',
+      'mus nat hist': 'Museum of Natural History',
+    },
+  ],
+  [
+    'a typo',
+    {
+      '855 fairveiw ave': '855 Fairview Avenue',
+      'neptnue theatre': 'Neptune Theatre',
+      milbrook: 'Millbrook',
+      nepyun: 'Neptune Theatre',
+    },
+  ],
+  [
+    'another word order',
+    {
+      'natural history museum': 'Museum of Natural History',
+      'Fairview Avenue 855': '855 Fairview Avenue',
+      '10 59th st e': '10 East 59th Street',
+    },
+  ],
+  [
+    'missing or extra words',
+    {
+      'the neptune theatre': 'Neptune Theatre',
+      'silver cloud inn and suites': 'The Silver Cloud Inn & Suites',
+      'neptune playhouse': 'Neptune Theatre',
+    },
+  ],
+  [
+    'other case, accents or punctuation',
+    {
+      '  CAFE   ZOE ': 'Café Zoë',
+      omalleys: 'O’Malley’s',
+      "o'malley": 'O’Malley’s',
+      '\uFEFF7 eleven': '7-Eleven',
+    },
+  ],
+  [
+    'other spacing',
+    {
+      'silvercloud inn': 'The Silver Cloud Inn & Suites',
+      '100 east lake rd': '100 Eastlake Road',
+      '855fairview': '855 Fairview Avenue',
+    },
+  ],
+  [
+    'an abbreviation',
+    {
+      'w 59 st': 'West 59th Street',
+      'West 59th Street': 'West 59th Street',
+      '7 N.E. 21st Av.': '7 Northeast 21st Avenue',
+      'saint brigids': 'St. Brigid’s Hospital',
+      'neptune theater': 'Neptune Theatre',
+    },
+  ],
+  [
+    'an ordinal in words',
+    {
+      '12 west fifth street': '12 West 5th Street',
+      '7 ne twenty-first ave': '7 Northeast 21st Avenue',
+    },
+  ],
+  [
+    'an unusual house number',
+    {
+      '221b fairview': '221B Fairview Avenue',
+      '221 a fairview': '221A Fairview Avenue',
+      '16½ fairview': '16 1/2 Fairview Avenue',
+      '37-12 fairview': '37-12 Fairview Avenue',
+      'ne 21st ave 12031': '12031 Northeast 21st Avenue',
+    },
+  ],
+  [
+    'a unit',
+    {
+      '#402-855 Fairview Ave': '855 Fairview Avenue',
+      '855 Fairview Ave Apt 5': '855 Fairview Avenue',
+      'Suite 900, 855 Fairview': '855 Fairview Avenue',
+    },
+  ],
+  [
+    'a pasted address',
+    {
+      '855 Fairview Ave, Testville, RI 02950, USA': '855 Fairview Avenue',
+      '855 fairview ave testville ri 02999-1234 united states':
+        '855 Fairview Avenue',
+      'Acme Corp\n855 Fairview Ave': '855 Fairview Avenue',
+      'fairview ave 02950': 'Fairview Avenue',
+    },
+  ],
+  [
+    'another name',
+    {
+      'dinosaur hall': 'Museum of Natural History',
+      mnh: 'Museum of Natural History',
+    },
+  ],
+  [
+    'a kind of place',
+    {
+      'kingsgate station': 'Kingsgate',
+      'kingsgate stn': 'Kingsgate',
+      hotel: 'The Silver Cloud Inn & Suites',
+      subway: 'Subway',
+    },
+  ],
+  [
+    'two streets',
+    {
+      'main & broadway': 'Main Street & Broadway',
+      'broadway at w 59': 'Broadway & West 59th Street',
+      'corner of parker and broadway': 'Parker Street & Broadway',
+      'fairview broadway': 'Fairview Avenue & Broadway',
+    },
+  ],
+];

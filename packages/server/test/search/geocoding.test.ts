@@ -27,13 +27,16 @@ const MAP = createTextMap({
     |          |  |                         |
     4          |  r---5---------------------q
     |          |
-    K----------L------z--------------------------Q
+    K----------L------z-----------R-------U------Q
+                                  |       |
+                                  S-------T
   `,
   ways: {
     ABCD: { highway: 'secondary', name: 'North Road' },
     AK: { highway: 'residential', name: 'Mill Lane' },
     BGIL: { highway: 'secondary', name: 'High Street' },
-    KLQ: { highway: 'secondary', name: 'South Road' },
+    RSTU: { highway: 'residential', name: 'Moon Crescent' },
+    KLRUQ: { highway: 'secondary', name: 'South Road' },
     CEF: { highway: 'tertiary', name: 'Departures Drive' },
     DMN: { highway: 'service', access: 'private' },
     GH: { highway: 'motorway', name: 'Bypass' },
@@ -104,6 +107,15 @@ test('places with one name on one street differ by their cross street', async ()
   expect(places.map(place => place.detail)).toEqual([
     'Mill Lane near North Road, Testville',
     'Mill Lane near South Road, Testville',
+  ]);
+});
+
+test('the two intersections of a crescent differ by their side', async () => {
+  const places = await searchPlaces('moon & south rd', MAP.getCoordinate('R'));
+
+  expect(places.map(place => place.detail)).toEqual([
+    'West side, Testville',
+    'East side, Testville',
   ]);
 });
 

@@ -1,10 +1,12 @@
 // Words a found place as a result: its label, and a second line that says where it is.
 import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
+import { computeHeading } from '@evenfare/shared/geo/distance';
 import { isInsidePolygon } from '@evenfare/shared/rules/coverage';
 import type { Category } from './categories.ts';
 import type { CityIndex } from './cityIndex.ts';
 import { deduplicateBy, groupBy } from './collections.ts';
 import { findNearbyEntries } from './findNearbyEntries.ts';
+import { computeExtent } from './geometry.ts';
 import type { SearchEntry } from './searchEntry.ts';
 
 export interface FoundPlace {
@@ -25,6 +27,8 @@ const KINDS_BY_CATEGORY: Partial<Record<Category, PlaceResult['kind']>> = {
   hotel: 'hotel',
 };
 const CROSS_STREET_RADIUS_M = 400;
+const SAME_PLACE_RADIUS_M = 30;
+const COMPASS_POINTS = ['North', 'East', 'South', 'West'];
 
 export function convertEntryToPlace(
   city: CityIndex,
@@ -79,23 +83,44 @@ function addCrossStreet(place: FoundPlace): FoundPlace {
   };
 }
 
-function formatResultText({ label, detail }: PlaceResult): string {
+function addCompassSide(
+  place: FoundPlace,
+  lookalikes: FoundPlace[]
+): FoundPlace {
+  const { center, radiusM } = computeExtent(
+    lookalikes.map(({ point }) => point)
+  );
+  if (radiusM < SAME_PLACE_RADIUS_M) return place;
+  const side = `${COMPASS_POINTS[Math.round(computeHeading(center, place.point) / 90) % 4]} side`;
+  return { ...place, note: place.note ? `${side}, ${place.note}` : side };
+}
+
+function formatPlaceText(place: FoundPlace): string {
+  const { label, detail } = describePlace(place);
   return `${label}\n${detail}`;
 }
 
-/** Places that would read the same get a cross street; any that still do are merged. */
+function refineLookalikes(
+  places: FoundPlace[],
+  refinePlace: (place: FoundPlace, lookalikes: FoundPlace[]) => FoundPlace
+): FoundPlace[] {
+  const groups = [...groupBy(places, formatPlaceText).values()].filter(
+    group => group.length > 1
+  );
+  return places.map(place => {
+    const lookalikes = groups.find(group => group.includes(place));
+    return lookalikes ? refinePlace(place, lookalikes) : place;
+  });
+}
+
+/** Places that would read the same get a cross street, then a side. Any that still do are merged. */
 export function describeDistinctPlaces(places: FoundPlace[]): PlaceResult[] {
-  const described = places.map(place => ({
-    place,
-    result: describePlace(place),
-  }));
-  const groupsByText = groupBy(described, ({ result }) =>
-    formatResultText(result)
+  if (new Set(places.map(({ label }) => label)).size === places.length) {
+    return places.map(describePlace);
+  }
+  const refinedPlaces = refineLookalikes(
+    refineLookalikes(places, addCrossStreet),
+    addCompassSide
   );
-  const results = described.map(({ place, result }) =>
-    groupsByText.get(formatResultText(result))?.length === 1
-      ? result
-      : describePlace(addCrossStreet(place))
-  );
-  return deduplicateBy(results, formatResultText);
+  return deduplicateBy(refinedPlaces, formatPlaceText).map(describePlace);
 }

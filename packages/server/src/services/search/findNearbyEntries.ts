@@ -8,7 +8,7 @@ import {
 } from './geometry.ts';
 import { decodeLines, type SearchEntry } from './searchEntry.ts';
 
-export interface NearbyEntry {
+interface NearbyEntry {
   entry: SearchEntry;
   /** To the line, outline or point of the entry. */
   distanceM: number;

@@ -19,7 +19,7 @@ export interface Word {
   locatedEntryIds: number[];
 }
 
-export interface WordMatch {
+interface WordMatch {
   cost: number;
   isPrefix: boolean;
 }
