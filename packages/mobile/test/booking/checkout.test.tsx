@@ -255,7 +255,7 @@ describe('a scheduled pickup', () => {
 
     expect(getQuotedTime()).toBe('2027-03-14T09:00:00.000Z');
     expect(screen.getByText('Sunday, March 14 at 5:00 AM')).toBeOnTheScreen();
-    expect(screen.getByText(/6:00 PM where you are/)).toBeOnTheScreen();
+    expect(screen.getByText(/6:00 PM your time/)).toBeOnTheScreen();
   });
 
   it('refuses a time that the clocks skip', async () => {

@@ -12,13 +12,13 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { AppText } from '../ui/AppText.tsx';
 import { IconButton } from '../ui/IconButton.tsx';
 import { useInputAppearance } from '../ui/useInputAppearance.ts';
 import { useSearchFieldStyles } from '../ui/useSearchFieldStyles.ts';
 import { WaypointMarker } from '../ui/WaypointMarker.tsx';
 
-// Android otherwise scrolls a long label to its end.
-const SELECTION_AT_START = { start: 0, end: 0 };
+const MAX_FONT_SCALE = 1.5;
 const PROMPTS = {
   pickup: 'Where from?',
   stop: 'Where to stop?',
@@ -61,24 +61,39 @@ export function WaypointField({
     <View style={role.kind !== 'pickup' && styles.ruled}>
       <View style={[styles.row, isActive && styles.active]}>
         <WaypointMarker {...role} />
-        <TextInput
-          ref={inputRef}
-          aria-label={formatWaypointRole(role)}
-          {...appearance}
-          maxFontSizeMultiplier={1.5}
-          value={searchText ?? place?.label ?? ''}
-          placeholder={place?.label ?? PROMPTS[role.kind]}
-          selection={isActive ? undefined : SELECTION_AT_START}
-          readOnly={isLocked}
-          maxLength={MAX_SEARCH_TEXT_LENGTH}
-          numberOfLines={1}
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint="search"
-          onFocus={isActive || isLocked ? undefined : onActivate}
-          onChangeText={onSearchTextChange}
-          style={[searchStyles.input, styles.input, isLocked && styles.locked]}
-        />
+        <View style={styles.field}>
+          <TextInput
+            ref={inputRef}
+            aria-label={formatWaypointRole(role)}
+            {...appearance}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            value={searchText ?? place?.label ?? ''}
+            placeholder={place?.label ?? PROMPTS[role.kind]}
+
+            readOnly={isLocked}
+            maxLength={MAX_SEARCH_TEXT_LENGTH}
+            numberOfLines={1}
+            autoCorrect={false}
+            autoComplete="off"
+            enterKeyHint="search"
+            onFocus={isActive || isLocked ? undefined : onActivate}
+            onChangeText={onSearchTextChange}
+            style={[searchStyles.input, styles.input]}
+          />
+          {/* Covers the input, which cannot end a long label with an ellipsis. */}
+          {!isActive && place && (
+            <View aria-hidden style={styles.label}>
+              <AppText
+                variant="label"
+                color={isLocked ? 'muted' : 'ink'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {place.label}
+              </AppText>
+            </View>
+          )}
+        </View>
         {searchText ? (
           <IconButton
             icon={CircleX}
@@ -110,7 +125,19 @@ const useStyles = createStylesHook(
       borderRadius: radii.input,
     },
     active: { backgroundColor: colors.inset },
-    input: { marginLeft: space.sm, paddingVertical: space.sm },
-    locked: { color: colors.muted },
+    field: {
+      flex: 1,
+      flexDirection: 'row',
+      alignSelf: 'stretch',
+      marginLeft: space.sm,
+    },
+    input: { paddingVertical: space.sm },
+    label: {
+      position: 'absolute',
+      inset: 0,
+      justifyContent: 'center',
+      backgroundColor: colors.raised,
+      pointerEvents: 'none',
+    },
   })
 );

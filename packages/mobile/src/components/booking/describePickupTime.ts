@@ -20,6 +20,6 @@ export function describePickupTime(
     deviceTime:
       deviceOffsetMin === utcOffsetMin
         ? null
-        : `${formatDayAndTime(scheduledFor, deviceOffsetMin, nowMs)} where you are`,
+        : `${formatDayAndTime(scheduledFor, deviceOffsetMin, nowMs)} your time`,
   };
 }

@@ -54,14 +54,6 @@ function PickupTimeEditor({ ride, edit }: RideEditProps) {
 
 function FareReview({ ride, edit }: RideEditProps) {
   const { quoteState, newFareCents, editor } = edit;
-  if (!edit.hasRouteChanged) {
-    const fare = formatMoney(ride.quotedFareCents, ride.currency);
-    return (
-      <InfoRow icon={Tag}>
-        {`Your fare is ${fare}. If you change the route, you’ll see the new fare before you accept it.`}
-      </InfoRow>
-    );
-  }
   if (quoteState.problem || quoteState.error) {
     return (
       <QuoteFailureBanner
@@ -88,14 +80,20 @@ export function RideEditReview({ ride, edit }: RideEditProps) {
   const isScheduled = ride.status === 'scheduled';
   return (
     <View style={styles.review}>
-      {!edit.hasRouteChanged && (
+      {edit.hasRouteChanged ? (
+        <FareReview ride={ride} edit={edit} />
+      ) : (
         <SheetHeading
           title={isScheduled ? 'Edit your ride' : 'Change your route'}
           subtitle="Tap a place to change it, or add a stop."
         />
       )}
       {isScheduled && <PickupTimeEditor ride={ride} edit={edit} />}
-      <FareReview ride={ride} edit={edit} />
+      {!edit.hasRouteChanged && (
+        <InfoRow
+          icon={Tag}
+        >{`Your fare stays ${formatMoney(ride.quotedFareCents, ride.currency)} unless you accept a new route.`}</InfoRow>
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { formatDayAndTime } from '@evenfare/shared/format/dates';
 import { RIDE_STATUS_LABELS } from '@evenfare/shared/format/labels';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { describePickupTime } from '../../../components/booking/describePickupTime.ts';
 import { PendingBookingBanner } from '../../../components/booking/PendingBookingBanner.tsx';
 import { RideLinkCard } from '../../../components/booking/RideLinkCard.tsx';
 import { HoldFailedBanner } from '../../../components/payments/HoldFailedBanner.tsx';
@@ -29,6 +30,23 @@ interface HomeContentProps {
   isBookingPending: boolean;
 }
 
+function describeOpenRide(ride: Ride, nowMs: number) {
+  const { status, scheduledFor, utcOffsetMin } = ride;
+  const destination = `To ${ride.destination.label}`;
+  if (status !== 'scheduled' || scheduledFor === null) {
+    return {
+      title: RIDE_STATUS_LABELS[status],
+      detail: destination,
+      isLive: true,
+    };
+  }
+  const { deviceTime } = describePickupTime(scheduledFor, utcOffsetMin, nowMs);
+  return {
+    title: formatDayAndTime(scheduledFor, utcOffsetMin, nowMs),
+    detail: deviceTime ? `${deviceTime}\n${destination}` : destination,
+  };
+}
+
 export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -48,10 +66,11 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
   }
 
   function renderRideCard(ride: Ride) {
-    const upcomingTime = ride.status === 'scheduled' ? ride.scheduledFor : null;
-    return ( <RideLinkCard key={ride.id} bodyStyle={ride.bodyStyle}
-      title={upcomingTime === null ? RIDE_STATUS_LABELS[ride.status] : formatDayAndTime(upcomingTime, ride.utcOffsetMin, nowMs)}
-      detail={`To ${ride.destination.label}`} isLive={upcomingTime === null}
+    return (
+      <RideLinkCard
+        key={ride.id}
+        bodyStyle={ride.bodyStyle}
+        {...describeOpenRide(ride, nowMs)}
         onPress={() =>
           navigation.navigate(getRideRouteName(ride), { rideId: ride.id })
         }
@@ -61,10 +80,7 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
 
   return (
     <View style={styles.content}>
-      <SearchFieldButton
-        label="Where to?"
-        onPress={searchDestination}
-      />
+      <SearchFieldButton label="Where to?" onPress={searchDestination} />
       {isBookingPending && <PendingBookingBanner />}
       {liveRides.map(renderRideCard)}
       <OwingBanner debts={owing} onPress={openPaymentMethods} />
@@ -85,7 +101,14 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
         </View>
       )}
       <StarredAndRecentPlaces onSelect={flow.selectDestination} />
-{upcomingRides.length === 0 && <RideLinkCard bodyStyle="fastback" title="Plan a ride" detail="Up to 7 days ahead, at the same fixed fare." onPress={planRide} />}
+      {upcomingRides.length === 0 && (
+        <RideLinkCard
+          bodyStyle="fastback"
+          title="Plan a ride"
+          detail="Up to 7 days ahead, at the same fixed fare."
+          onPress={planRide}
+        />
+      )}
     </View>
   );
 }
