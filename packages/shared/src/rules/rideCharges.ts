@@ -2,7 +2,7 @@
 import type { PaymentEvent, RidePaymentState } from '../contract/payments.ts';
 import type { Ride } from '../contract/ride.ts';
 
-export type ChargedRide = RidePaymentState & Pick<Ride, 'finalFareCents'>;
+type ChargedRide = RidePaymentState & Pick<Ride, 'finalFareCents'>;
 
 export type ChargeStatus =
   | 'not_charged'

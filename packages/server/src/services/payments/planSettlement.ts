@@ -22,7 +22,7 @@ const TRIP_END_MARGIN_MS = 2 * HOUR_MS;
 // With the delay doubling from an hour, these span ten days, so the hold expires first.
 const MAX_RELEASE_ATTEMPT_COUNT = 9;
 
-export interface SettlementStep {
+interface SettlementStep {
   operation: PlannedOperation;
   /** The earliest time at which to start the operation. */
   dueAt: Date;
