@@ -113,7 +113,7 @@ test('scheduling a saved place', async ({
   await checkScreen('scheduled-confirmation');
 
   await getButton(page, 'Done').click();
-  await expect(getButton(page, 'Scheduled rides')).toBeVisible();
+  await expect(getButton(page, 'Scheduled rides')).toBeInViewport();
   await checkScreen('home');
 
   await getButton(page, 'Profile').click();

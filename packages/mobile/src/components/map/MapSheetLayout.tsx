@@ -55,7 +55,10 @@ export function MapSheetLayout({
     detents: SheetDetents;
     index: number;
   }>({ detents, index: detents.initialIndex });
-  if (detent.detents !== detents) {
+  // In the empty frame of a covered screen the sheet falls to its lowest detent,
+  // so it is unmounted there, and returns at its initial one.
+  const hasMovedWhileHidden = isHidden && detent.index !== detents.initialIndex;
+  if (detent.detents !== detents || hasMovedWhileHidden) {
     setDetent({ detents, index: detents.initialIndex });
   }
 
@@ -99,7 +102,6 @@ export function MapSheetLayout({
             {mapControls}
             <MapCredit />
           </Animated.View>
-          {/* In an empty frame the sheet would fall to its lowest detent. */}
           {!isHidden && (
             <MapSheet
               heights={heights}

@@ -14,7 +14,7 @@ const LOCATION_REFRESH_MS = 30_000;
 const MAX_PICKUP_ACCURACY_M = 100;
 const MAX_JITTER_M = 20;
 
-export interface CurrentPickup {
+interface CurrentPickup {
   status: 'locating' | 'located' | 'coarse' | 'denied' | 'unavailable';
   position: Coordinate | null;
   /** Set only when `status` is `located`. */

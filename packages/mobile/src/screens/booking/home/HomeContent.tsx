@@ -105,7 +105,7 @@ export function HomeContent({ flow, isBookingPending }: HomeContentProps) {
         <RideLinkCard
           bodyStyle="fastback"
           title="Plan a ride"
-          detail="Up to 7 days ahead, at the same fixed fare."
+          detail="Up to 7 days ahead, same fare"
           onPress={planRide}
         />
       )}

@@ -86,7 +86,7 @@ export function RouteEntryContent({ flow }: { flow: BookingFlow }) {
       {editor.searchText.trim() === '' && <TimingControl flow={flow} />}
       {editor.activeIndex === null ? (
         <InfoRow icon={RouteIcon}>
-          {`Add up to ${MAX_STOP_COUNT} stops. Your fare will cover the whole route.`}
+          {`A ride can have up to ${MAX_STOP_COUNT} stops.`}
         </InfoRow>
       ) : (
         <WaypointSuggestions editor={editor}>
