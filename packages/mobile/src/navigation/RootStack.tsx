@@ -22,6 +22,7 @@ import { SupportScreen } from '../screens/support/SupportScreen.tsx';
 import { LiveTripScreen } from '../screens/trip/LiveTripScreen.tsx';
 import { TripEndScreen } from '../screens/trip/TripEndScreen.tsx';
 import { useReduceMotion } from '../theme/useReduceMotion.ts';
+import { createRideEndingListeners } from './createRideEndingListeners.ts';
 import { HomeRoute } from './HomeRoute.tsx';
 import type { RouteParams } from './routes.ts';
 
@@ -63,8 +64,16 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
             name="PaymentMethods"
             component={PaymentMethodsScreen}
           />
-          <Stack.Screen name="LiveTrip" component={LiveTripScreen} />
-          <Stack.Screen name="TripEnd" component={TripEndScreen} />
+          <Stack.Screen
+            name="LiveTrip"
+            component={LiveTripScreen}
+            listeners={createRideEndingListeners}
+          />
+          <Stack.Screen
+            name="TripEnd"
+            component={TripEndScreen}
+            listeners={createRideEndingListeners}
+          />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
           <Stack.Screen name="Support" component={SupportScreen} />

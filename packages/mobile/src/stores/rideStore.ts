@@ -9,13 +9,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { clearCarLocation, recordCarLocation } from './carLocationStore.ts';
 import { createRiderStore } from './createRiderStore.ts';
 
-interface RideState {
+interface RideCache {
   ridesById: Record<string, Ride>;
   /** Rides whose ending the rider has not seen yet. */
   pendingEndingIds: string[];
 }
 
-export const useRideStore = createRiderStore<RideState>(
+export const useRideStore = createRiderStore<RideCache>(
   { ridesById: {}, pendingEndingIds: [] },
   {
     name: 'rides',
@@ -37,7 +37,7 @@ function getPickupTimeMs(ride: Ride): number {
 }
 
 /** Soonest pickup first. */
-export function selectOpenRides({ ridesById }: RideState): Ride[] {
+export function selectOpenRides({ ridesById }: RideCache): Ride[] {
   return Object.values(ridesById)
     .filter(ride => isOpenStatus(ride.status))
     .sort((first, second) => getPickupTimeMs(first) - getPickupTimeMs(second));

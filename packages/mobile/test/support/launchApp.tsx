@@ -3,7 +3,7 @@ import { endpoints } from '@evenfare/shared/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -48,7 +48,7 @@ async function renderApp(backend) {
 }
 
 async function terminateApp() {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   setReachability('online');
   useSessionStore.setState({ token: null, user: null });

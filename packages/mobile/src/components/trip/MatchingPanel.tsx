@@ -55,7 +55,7 @@ export function MatchingPanel({ ride, nowMs }: MatchingPanelProps) {
         title={title}
         detail={detail}
         indicator={
-          <ActivityIndicator aria-label={title} color={colors.accent} />
+          <ActivityIndicator accessibilityLabel={title} color={colors.accent} />
         }
       />
       {isPickupAtRisk && (

@@ -4,7 +4,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useRide } from '../../hooks/useRide.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { acknowledgeRideEnding } from '../../stores/rideStore.ts';
 import { PendingScreen } from '../booking/PendingScreen.tsx';
 import { LiveRideView } from './LiveRideView.tsx';
 import { SafetySheet } from './SafetySheet.tsx';
@@ -22,14 +21,6 @@ export function LiveTripScreen({ navigation, route }: ScreenProps<'LiveTrip'>) {
   const isFocused = useIsFocused();
   const [isSafetyOpen, setIsSafetyOpen] = useState(false);
   const forwardRoute = ride && FORWARD_ROUTES_BY_STATUS[ride.status];
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () =>
-        acknowledgeRideEnding(rideId)
-      ),
-    [navigation, rideId]
-  );
 
   // A driver who ends the trip must not be able to close the Safety sheet.
   useEffect(() => {

@@ -79,7 +79,7 @@ export function SafetySheet({ ride, isOpen, onClose }: SafetySheetProps) {
     onClose();
   }
 
-  function handleReport() {
+  function handleSafetyIssuePress() {
     navigation.navigate('Report', { kind: 'safety', rideId: ride.id });
     handleClose();
   }
@@ -119,7 +119,7 @@ export function SafetySheet({ ride, isOpen, onClose }: SafetySheetProps) {
         <SettingsRow
           icon={Flag}
           label="Report a safety issue"
-          onPress={handleReport}
+          onPress={handleSafetyIssuePress}
         />
       </View>
     </ModalSheet>

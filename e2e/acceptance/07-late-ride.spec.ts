@@ -1,0 +1,33 @@
+import { expect, test } from '../support/fixtures.ts';
+import { getButton } from '../pages/booking.ts';
+import { getHeading, openLiveTrip } from '../pages/liveTrip.ts';
+
+test('7. A late scheduled ride can be cancelled for free', async ({
+  page,
+  backend,
+  rider,
+  rides,
+}) => {
+  const ride = await rides.bookRide(rider, { leadS: 35 * 60 });
+  await backend.advanceClock(20 * 60);
+  await rides.advanceRide(ride, 'driver_assigned');
+  await backend.advanceClock(5 * 60);
+  await openLiveTrip(page, rider);
+  await expect(getButton(page, 'Cancel ride $5.00 fee')).toBeVisible();
+
+  // The pickup is 10 minutes away, so this estimate is 10 minutes past it.
+  await rides.reportLocation(ride, { etaS: 20 * 60 });
+
+  const lateBanner = page
+    .getByRole('alert')
+    .filter({ hasText: 'Your ride is running late' });
+  await getButton(lateBanner, 'Cancel for free').click();
+  await getButton(page.getByRole('dialog'), 'Cancel for free').click();
+  await expect(getHeading(page, 'Ride cancelled')).toBeVisible();
+  await expect
+    .poll(() => backend.listLedgerEntries(ride))
+    .toEqual([
+      ['authorize', ride.quotedFareCents],
+      ['release', ride.quotedFareCents],
+    ]);
+});

@@ -1,0 +1,53 @@
+import { test } from '../support/fixtures.ts';
+import {
+  getCarMarker,
+  getHeading,
+  openFollowerPage,
+} from '../pages/liveTrip.ts';
+
+test('follower page', async ({ page, backend, rider, rides, checkScreen }) => {
+  const ride = await rides.bookRide(rider, { leadS: 35 * 60 });
+  await openFollowerPage(page, rider, ride);
+  await page.getByText('OpenStreetMap').waitFor();
+  await checkScreen('follower-scheduled');
+
+  await backend.advanceClock(20 * 60);
+  await rides.advanceRide(ride, 'driver_assigned');
+  await rides.reportLocation(ride);
+  await getCarMarker(page).waitFor();
+  await checkScreen('follower-en-route');
+
+  await rides.advanceRide(ride, 'in_trip');
+  await rides.reportLocation(ride, { fraction: 0.4 });
+  await backend.advanceClock(120);
+  await page.reload();
+  await getCarMarker(page).waitFor();
+  await page.getByText('hasn’t reported its position since').waitFor();
+  await checkScreen('follower-not-reporting');
+
+  await rides.advanceRide(ride, 'completed');
+  await getHeading(page, 'Trip ended').waitFor();
+  await checkScreen('follower-ended');
+
+  await page.goto(`${backend.apiUrl}/t/unknown`);
+  await checkScreen('follower-unknown-link');
+});
+
+test('follower page on a desktop', async ({
+  page,
+  rider,
+  rides,
+  checkScreen,
+}) => {
+  const ride = await rides.bookRide(rider, {
+    stops: ['The Alden Grand Hotel'],
+  });
+  await rides.advanceRide(ride, 'in_trip');
+  await rides.sendEvent(ride, 'stop_reached');
+  await rides.reportLocation(ride, { ...ride.stops[0], etaS: 660 });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openFollowerPage(page, rider, ride);
+  await page.getByText('The car is at a planned stop.').waitFor();
+  await getCarMarker(page).waitFor();
+  await checkScreen('follower-at-stop');
+});
