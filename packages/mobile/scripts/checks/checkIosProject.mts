@@ -13,6 +13,7 @@ import {
 } from './projectFiles.mts';
 
 const PROJECT_PATH = 'ios/Evenfare.xcodeproj/project.pbxproj';
+const INFO_PLIST_PATH = 'ios/Evenfare/Info.plist';
 
 function checkFileReferences(project: XcodeProject) {
   const referencedPaths = [...project.values()]
@@ -26,7 +27,7 @@ function checkFileReferences(project: XcodeProject) {
 
 function checkFonts(project: XcodeProject) {
   const { UIAppFonts: declaredFonts } = plist.parse(
-    readText('ios/Evenfare/Info.plist')
+    readText(INFO_PLIST_PATH)
   ) as { UIAppFonts: string[] };
   const shippedFonts = listFiles('../shared/assets/fonts')
     .map(filePath => path.basename(filePath))
@@ -40,6 +41,21 @@ function checkFonts(project: XcodeProject) {
     assert(declaredFonts.includes(font), `UIAppFonts lacks ${font}`);
     assert(bundledFiles?.includes(font), `The Resources phase lacks ${font}`);
   }
+}
+
+function checkSceneDelegate(project: XcodeProject) {
+  const [className] = listCaptures(
+    readText(INFO_PLIST_PATH),
+    /UISceneDelegateClassName<\/key>\s*<string>.+\.(\w+)</g
+  );
+  const sourcePaths = project.rootObject
+    .getMainAppTarget()
+    ?.getSourcesBuildPhase()
+    .props.files.map(buildFile => buildFile.props.fileRef?.props.path);
+  assert(
+    sourcePaths?.includes(`Evenfare/${className}.swift`),
+    `The Sources phase lacks the scene delegate ${className}`
+  );
 }
 
 function checkAssetSet(contentsPath: string) {
@@ -64,6 +80,7 @@ export function checkIosProject(): string {
   const project = XcodeProject.open(resolveMobilePath(PROJECT_PATH));
   checkFileReferences(project);
   checkFonts(project);
+  checkSceneDelegate(project);
 
   assertPathsExist(
     '.',
