@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { PermissionsAndroid } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { createLocationService } from '../location/createLocationService.ts';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -11,12 +11,18 @@ jest.mock('@react-native-community/geolocation', () => ({
 }));
 
 const TIMEOUT_MS = 8000;
-const POSITION = { coords: { latitude: 49, longitude: -123, accuracy: 2000 } };
 const ERROR_CODES = {
   PERMISSION_DENIED: 1,
   POSITION_UNAVAILABLE: 2,
   TIMEOUT: 3,
 };
+
+function buildPosition({ latitude = 49, ageMs = 0 } = {}) {
+  return {
+    coords: { latitude, longitude: -123, accuracy: 2000 },
+    timestamp: Date.now() - ageMs,
+  };
+}
 
 /** Makes the native modules of both platforms behave like one device. */
 function mockDevice({ isGranted = true, promptMs = 0, positionMs = 100 } = {}) {
@@ -33,7 +39,7 @@ function mockDevice({ isGranted = true, promptMs = 0, positionMs = 100 } = {}) {
     (onSuccess, onError, { timeout }) => {
       if (!isGranted) onError(deniedError);
       else if (positionMs > timeout) setTimeout(onError, timeout, timeoutError);
-      else setTimeout(onSuccess, positionMs, POSITION);
+      else setTimeout(onSuccess, positionMs, buildPosition());
     }
   );
 
@@ -42,7 +48,7 @@ function mockDevice({ isGranted = true, promptMs = 0, positionMs = 100 } = {}) {
     .mockImplementation(showPrompt);
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
   Geolocation.watchPosition.mockImplementation(onSuccess =>
-    setInterval(onSuccess, positionMs, POSITION)
+    setInterval(onSuccess, positionMs, buildPosition())
   );
   Geolocation.clearWatch.mockImplementation(clearInterval);
   return { showPrompt };
@@ -101,3 +107,25 @@ test('stops location updates after the first position', async () => {
   await readPosition();
   expect(jest.getTimerCount()).toBe(0);
 });
+
+if (Platform.OS === 'ios') {
+  describe('with a cached position that is an hour old', () => {
+    function mockCachedPosition() {
+      Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
+        onSuccess(buildPosition({ latitude: 48, ageMs: 3_600_000 }))
+      );
+    }
+
+    test('waits for a current position', async () => {
+      mockDevice();
+      mockCachedPosition();
+      expect(await readPosition()).toMatchObject({ coordinate: { lat: 49 } });
+    });
+
+    test('times out if no current position arrives', async () => {
+      mockDevice({ positionMs: TIMEOUT_MS + 1 });
+      mockCachedPosition();
+      expect(await readPosition()).toEqual({ status: 'timeout' });
+    });
+  });
+}

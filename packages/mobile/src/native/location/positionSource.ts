@@ -28,16 +28,53 @@ function convertPosition({ coords }: GeolocationResponse): LocationResult {
   };
 }
 
+function isRecentPosition({ timestamp }: GeolocationResponse): boolean {
+  return Date.now() - timestamp <= POSITION_OPTIONS.maximumAge;
+}
+
+/** Resolves with the first position that satisfies `isAcceptable`. */
+function waitForPosition(
+  timeoutMs: number,
+  isAcceptable: (position: GeolocationResponse) => boolean = () => true
+): Promise<LocationResult> {
+  return new Promise(resolve => {
+    function finishWatch(result: LocationResult) {
+      clearTimeout(timer);
+      Geolocation.clearWatch(watchId);
+      resolve(result);
+    }
+
+    let failure: LocationResult = { status: 'timeout' };
+    const timer = setTimeout(() => finishWatch(failure), timeoutMs);
+    const watchId = Geolocation.watchPosition(
+      position => {
+        if (isAcceptable(position)) finishWatch(convertPosition(position));
+      },
+      // The system can report "unavailable" shortly before a position.
+      () => (failure = { status: 'unavailable' }),
+      POSITION_OPTIONS
+    );
+  });
+}
+
 export const iosPositionSource: PositionSource = {
   promptForPermission: () =>
     new Promise<void>(resolve =>
       Geolocation.requestAuthorization(resolve, () => resolve())
     ),
 
-  readPosition: timeoutMs =>
-    new Promise(resolve =>
+  // Core Location first delivers its cached position, of any age, and the
+  // library returns that one regardless of `maximumAge`.
+  readPosition(timeoutMs) {
+    const deadlineMs = Date.now() + timeoutMs;
+    return new Promise(resolve =>
       Geolocation.getCurrentPosition(
-        position => resolve(convertPosition(position)),
+        position =>
+          resolve(
+            isRecentPosition(position)
+              ? convertPosition(position)
+              : waitForPosition(deadlineMs - Date.now(), isRecentPosition)
+          ),
         ({ code, PERMISSION_DENIED, TIMEOUT }) => {
           if (code === PERMISSION_DENIED) resolve({ status: 'denied' });
           else
@@ -45,7 +82,8 @@ export const iosPositionSource: PositionSource = {
         },
         { ...POSITION_OPTIONS, timeout: timeoutMs }
       )
-    ),
+    );
+  },
 };
 
 export const androidPositionSource: PositionSource = {
@@ -55,24 +93,7 @@ export const androidPositionSource: PositionSource = {
   // With Play services, getCurrentPosition ignores `timeout` and cannot be
   // cancelled, so this takes the first position of a watch.
   async readPosition(timeoutMs) {
-    if (!(await PermissionsAndroid.check(COARSE_PERMISSION))) {
-      return { status: 'denied' };
-    }
-    return new Promise(resolve => {
-      function finishWatch(result: LocationResult) {
-        clearTimeout(timer);
-        Geolocation.clearWatch(watchId);
-        resolve(result);
-      }
-
-      let failure: LocationResult = { status: 'timeout' };
-      const timer = setTimeout(() => finishWatch(failure), timeoutMs);
-      const watchId = Geolocation.watchPosition(
-        position => finishWatch(convertPosition(position)),
-        // Play services can report "unavailable" shortly before a position.
-        () => (failure = { status: 'unavailable' }),
-        POSITION_OPTIONS
-      );
-    });
+    const isGranted = await PermissionsAndroid.check(COARSE_PERMISSION);
+    return isGranted ? waitForPosition(timeoutMs) : { status: 'denied' };
   },
 };
