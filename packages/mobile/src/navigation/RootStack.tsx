@@ -1,5 +1,6 @@
 // The app's one stack. The session phase selects which screens it contains.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, type ReactElement } from 'react';
 import type { SessionPhase } from '../hooks/useSessionPhase.ts';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.tsx';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen.tsx';
@@ -28,6 +29,21 @@ import type { RouteParams } from './routes.ts';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/**
+ * Navigating to an open screen only replaces its params. The key discards the
+ * previous ride's state, such as a rating or memo that was not sent.
+ */
+function renderScreenKeyedByRide({
+  route: { params },
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}) {
+  const key = params && 'rideId' in params ? String(params.rideId) : 'none';
+  return <Fragment key={key}>{children}</Fragment>;
+}
+
 export function RootStack({ phase }: { phase: SessionPhase }) {
   const reduceMotion = useReduceMotion();
   return (
@@ -44,7 +60,7 @@ export function RootStack({ phase }: { phase: SessionPhase }) {
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       )}
       {phase === 'signedIn' && (
-        <Stack.Group>
+        <Stack.Group screenLayout={renderScreenKeyedByRide}>
           <Stack.Screen name="Home" component={HomeRoute} />
           <Stack.Screen
             name="ScheduledConfirmation"

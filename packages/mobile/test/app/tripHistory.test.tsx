@@ -107,6 +107,21 @@ describe('Download receipt', () => {
 });
 
 describe('Trip end', () => {
+  test('an unsent rating does not carry over to another trip', async () => {
+    const { api } = await openScreen('TripEnd');
+    const otherRide = buildPaidRide({
+      id: '00000000-0000-4000-8000-0000000000f2',
+    });
+    await chooseStars('1 star');
+    api.setResponse(endpoints.getRide, otherRide);
+
+    await navigateTo('TripEnd', { rideId: otherRide.id });
+
+    expect(
+      await screen.findByRole('radio', { name: '1 star' })
+    ).not.toBeChecked();
+  });
+
   test('the payment status follows the socket', async () => {
     const payment = { status: 'pending', amountCents: FARE_CENTS };
     const { socket } = await openScreen('TripEnd', buildPaidRide({ payment }));
