@@ -1,7 +1,6 @@
 // The browser entry point: the rider app on a simulated device.
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { buildRiderApp } from '../../src/launch.tsx';
 import { createLocalPushService } from '../fakes/createLocalPushService.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
@@ -31,8 +30,6 @@ const RiderApp = buildRiderApp({
   createSocket: createBrowserSocket,
   MapView: BrowserMapView,
   DateTimePicker: BrowserDateTimePicker,
-  // BottomSheetTextInput throws on blur under react-native-web.
-  SheetTextInput: TextInput,
   focusAccessibly: view => view.focus(),
   location: browserLocation,
   files: browserFiles,

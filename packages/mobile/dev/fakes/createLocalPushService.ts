@@ -4,7 +4,7 @@ import uuid from 'react-native-uuid';
 import type { Device } from '@evenfare/shared/contract/account';
 import type { PushMessage, PushService } from '../../src/ports/push.ts';
 
-const POLL_INTERVAL_MS = 2000;
+const OUTBOX_POLL_INTERVAL_MS = 2000;
 
 interface LocalPushOptions {
   apiBaseUrl: string;
@@ -50,7 +50,7 @@ export function createLocalPushService({
     onMessage(listener) {
       const timer = setInterval(
         () => void deliverNewMessages(listener),
-        POLL_INTERVAL_MS
+        OUTBOX_POLL_INTERVAL_MS
       );
       return () => clearInterval(timer);
     },

@@ -21,9 +21,9 @@ function useSystemReduceMotion(): boolean {
 
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const reduceMotion = useSystemReduceMotion();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = usePreferencesStore(state => state.appearance);
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const scheme = appearance === 'system' ? deviceScheme : appearance;
 
   return (
     <ColorSchemeContext value={scheme}>

@@ -1,5 +1,4 @@
 // The ports of a real phone.
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import axios from 'axios';
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { FORM_RETURN_URL } from '../config/nativeProject.ts';
@@ -21,8 +20,6 @@ export function createNativePorts(apiBaseUrl: string): AppPorts {
     MapView: GoogleMapView,
     DateTimePicker:
       Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
-    // Its ref is a TextInput, but is typed as the gesture handler's wrapper.
-    SheetTextInput: BottomSheetTextInput as AppPorts['SheetTextInput'],
     focusAccessibly: view =>
       AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     location: createLocationService(),

@@ -1,8 +1,8 @@
 // Everything that the app needs from its platform. An entry point passes one
 // implementation to `buildRiderApp`.
 import type { AxiosAdapter } from 'axios';
-import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps, View } from 'react-native';
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { DateTimePickerProps } from './dateTimePicker.ts';
 import type { FileService } from './files.ts';
 import type { LinkService } from './links.ts';
@@ -12,8 +12,6 @@ import type { PushService } from './push.ts';
 import type { SecureForm } from './secureForm.ts';
 import type { SocketFactory } from './socket.ts';
 
-export type SheetTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
-
 export interface AppPorts {
   /** The server's absolute HTTP(S) address, with no trailing slash. */
   apiBaseUrl: string;
@@ -22,8 +20,6 @@ export interface AppPorts {
   createSocket: SocketFactory;
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
-  /** A text input that keeps its enclosing bottom sheet above the keyboard. */
-  SheetTextInput: ComponentType<SheetTextInputProps>;
   /** Moves the screen reader's focus to `view`. */
   focusAccessibly: (view: View) => void;
   location: LocationService;

@@ -53,7 +53,7 @@ const SCHEME_INDEPENDENT_TOKENS = {
     banner: createShadow(4, 8, 0.12),
     sheet: createShadow(-4, 10, 0.1),
   },
-  motion: { bannerMs: 300, progressMs: 500, fitRouteMs: 800 },
+  motion: { bannerMs: 300, progressMs: 500 },
   opacity: { pressed: 0.7, disabled: 0.5 },
   minTargetSize: 44,
   /** Text follows the system's size setting up to this factor. */

@@ -1,6 +1,6 @@
 // In-memory ports for Jest. Every method is a `jest.fn` that succeeds by default.
 import { createElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import type { AppPorts } from '../../src/ports/appPorts.ts';
 import { createFakeApi } from './fakeApi.ts';
 import { createFakeSocket } from './fakeSocket.ts';
@@ -33,7 +33,6 @@ export function createFakePorts() {
     createSocket: socket.createSocket,
     MapView: createFakeView('map'),
     DateTimePicker: createFakeView('date-time-picker'),
-    SheetTextInput: TextInput,
     focusAccessibly: jest.fn(),
     location: {
       getCurrentPosition: jest.fn().mockResolvedValue({

@@ -49,7 +49,7 @@ export function Banner({
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { text, wash } = TONE_COLORS[tone];
-  useAnnouncement(title);
+  useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
 
   const message = (
     <View style={styles.message}>

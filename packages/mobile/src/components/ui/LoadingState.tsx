@@ -9,7 +9,7 @@ export function LoadingState({ label = 'Loading' }: { label?: string }) {
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-label={label} color={colors.accent} />
-      <AppText aria-hidden variant="detail" color="muted" align="center">
+      <AppText variant="detail" color="muted" align="center">
         {label}
       </AppText>
     </View>

@@ -18,7 +18,10 @@ interface ModalSheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  /** Called once the content is on screen and can take the focus. */
+  /**
+   * Called when the modal appears, and again when the sheet has slid in,
+   * because a screen reader cannot focus a view that is still off screen.
+   */
   onOpened?: () => void;
   children: ReactNode;
 }
@@ -61,6 +64,9 @@ export function ModalSheet({
             topInset={insets.top + minTargetSize}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
+            onChange={index => {
+              if (index === 0) onOpened?.();
+            }}
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

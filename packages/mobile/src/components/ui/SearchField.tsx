@@ -1,33 +1,25 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentType } from 'react';
-import { TextInput, View } from 'react-native';
-import type { SheetTextInputProps } from '../../ports/appPorts.ts';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
 import { useInputAppearance } from './useInputAppearance.ts';
 import { useSearchFieldStyles } from './useSearchFieldStyles.ts';
 
-interface SearchFieldProps extends SheetTextInputProps {
+interface SearchFieldProps extends TextInputProps {
   /** The accessible name, and the default placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** Inside the map's sheet, pass the `SheetTextInput` port. */
-  InputComponent?: ComponentType<SheetTextInputProps>;
 }
 
-export function SearchField({
-  label,
-  InputComponent = TextInput,
-  ...inputProps
-}: SearchFieldProps) {
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const styles = useSearchFieldStyles();
   const appearance = useInputAppearance();
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="muted" />
-      <InputComponent
+      <TextInput
         aria-label={label}
         placeholder={label}
         autoCorrect={false}
