@@ -1,4 +1,5 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { markNoticesRead } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
@@ -93,12 +94,12 @@ test('a rider whose deletion waits for a debt can pay but not book', async ({
   await rides.advanceRide(await rides.bookRide(rider), 'completed');
   await backend.advanceClock(1);
   await rider.callApi(endpoints.deleteAccount, {});
+  await markNoticesRead(rider);
 
   await openApp(page, rider);
 
   await expect(page.getByText('Your account is being deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Pay \$/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Dismiss' }).click();
   await checkScreen('deletion-pending');
 });
 
@@ -114,8 +115,8 @@ test('a blocked rider can still reach a ride that has a driver', async ({
     params: { id: rider.user.id },
     body: { status: 'blocked' },
   });
+  await markNoticesRead(rider);
   await openApp(page, { ...rider, user });
-  await page.getByRole('button', { name: 'Dismiss' }).click();
   await checkScreen('blocked');
 
   await page.getByRole('button', { name: 'Your current ride' }).click();

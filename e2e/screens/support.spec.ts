@@ -1,4 +1,5 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { dismissBanners } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 import { openSupport, replyAsAgent } from '../support/supportActions.ts';
@@ -85,9 +86,9 @@ test('a lost-item report becomes a conversation with an agent', async ({
     tickets[0],
     'Amara found them. Where should we bring them?'
   );
-  await page.getByRole('button', { name: 'Dismiss' }).click();
   const threadRow = page.getByRole('button', { name: 'Lost item · Keys' });
   await expect(threadRow).toContainText('1 new');
+  await dismissBanners(page);
   await checkScreen('support');
 
   await threadRow.click();

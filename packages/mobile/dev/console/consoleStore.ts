@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import { fetchServerSnapshot, type ServerSnapshot } from './serverSnapshot.ts';
 
-const POLL_INTERVAL_MS = 1000;
+const SNAPSHOT_POLL_INTERVAL_MS = 1000;
 
 interface ConsoleState {
   snapshot: ServerSnapshot | null;
@@ -29,7 +29,7 @@ async function refreshSnapshot(): Promise<void> {
 
 export async function pollServer(): Promise<void> {
   await refreshSnapshot();
-  setTimeout(() => void pollServer(), POLL_INTERVAL_MS);
+  setTimeout(() => void pollServer(), SNAPSHOT_POLL_INTERVAL_MS);
 }
 
 /** Shows the request's error, if any, and then the state that it left. */

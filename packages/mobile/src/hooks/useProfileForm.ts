@@ -12,7 +12,8 @@ export function useProfileForm() {
   const [initialValues] = useState({
     name: user.name ?? '',
     phone:
-      user.phone ?? (user.authSubject.includes('@') ? '' : user.authSubject),
+      user.displayPhone ??
+      (user.authSubject.includes('@') ? '' : user.displayContact),
   });
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);

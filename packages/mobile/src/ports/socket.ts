@@ -1,20 +1,10 @@
-// A text WebSocket, reduced to what the realtime client uses.
+import type {
+  Transport,
+  TransportListeners,
+} from '@evenfare/shared/realtime/reconnectingSocket';
 
-export interface SocketListeners {
-  onOpen: () => void;
-  onMessage: (text: string) => void;
-  /** Called when the connection fails or the server closes it. */
-  onClose: () => void;
-}
-
-export interface SocketConnection {
-  /** Drops `text` unless the connection is open. */
-  send: (text: string) => void;
-  /** No listener is called after this, not even `onClose`. */
-  close: () => void;
-}
-
+/** Opens a text WebSocket. */
 export type SocketFactory = (
   url: string,
-  listeners: SocketListeners
-) => SocketConnection;
+  listeners: TransportListeners
+) => Transport;

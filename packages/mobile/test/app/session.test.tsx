@@ -103,11 +103,17 @@ describe('signing in', () => {
 
   it('prefills a new rider’s phone number from their sign-in contact', async () => {
     await signInAs(
-      buildUser({ authSubject: '+12025550199', name: null, phone: null })
+      buildUser({
+        authSubject: '+12025550199',
+        displayContact: '+1 202 555 0199',
+        name: null,
+        phone: null,
+        displayPhone: null,
+      })
     );
 
     expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(
-      '+12025550199'
+      '+1 202 555 0199'
     );
   });
 });

@@ -6,6 +6,8 @@ export function buildUser(overrides: Partial<User> = {}): User {
     authSubject: 'maya@example.com',
     name: 'Maya Lindqvist',
     phone: '+12025550143',
+    displayContact: 'maya@example.com',
+    displayPhone: '+1 202 555 0143',
     status: 'active',
     defaultPaymentMethodId: null,
     createdAt: '2027-01-01T00:00:00.000Z',

@@ -1,14 +1,15 @@
 // An in-memory socket server that emits the frames of the real one.
 import type { ClientFrame, RiderFrame } from '@evenfare/shared/contract/socket';
-import type { SocketFactory, SocketListeners } from '../../src/ports/socket.ts';
+import type { TransportListeners } from '@evenfare/shared/realtime/reconnectingSocket';
+import type { SocketFactory } from '../../src/ports/socket.ts';
 
 export function createFakeSocket() {
-  const openConnections = new Set<SocketListeners>();
-  const stalledConnections = new WeakSet<SocketListeners>();
+  const openConnections = new Set<TransportListeners>();
+  const stalledConnections = new WeakSet<TransportListeners>();
   const sentFrames: ClientFrame[] = [];
   let isReachable = true;
 
-  function deliverFrame(connection: SocketListeners, frame: RiderFrame) {
+  function deliverFrame(connection: TransportListeners, frame: RiderFrame) {
     if (
       openConnections.has(connection) &&
       !stalledConnections.has(connection)
@@ -17,7 +18,7 @@ export function createFakeSocket() {
     }
   }
 
-  function receiveFrame(connection: SocketListeners, frame: ClientFrame) {
+  function receiveFrame(connection: TransportListeners, frame: ClientFrame) {
     sentFrames.push(frame);
     // Promises keep replies asynchronous, and still run under fake timers.
     void Promise.resolve().then(() => {

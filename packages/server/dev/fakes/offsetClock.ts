@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import { createFakeTables } from './fakeStore.ts';
 
-const POLL_INTERVAL_MS = 100;
+const OFFSET_POLL_INTERVAL_MS = 100;
 
 export async function startOffsetClock(store: pg.Pool) {
   await createFakeTables(
@@ -23,7 +23,7 @@ export async function startOffsetClock(store: pg.Pool) {
     while (!store.ending) {
       // The last known offset applies while the database is unreachable.
       await loadOffset().catch(() => undefined);
-      await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
+      await sleep(OFFSET_POLL_INTERVAL_MS, undefined, { ref: false });
     }
   }
 
@@ -32,7 +32,7 @@ export async function startOffsetClock(store: pg.Pool) {
     await store.query('UPDATE fakes.clock SET offset_ms = offset_ms + $1', [
       deltaMs,
     ]);
-    await sleep(1.5 * POLL_INTERVAL_MS);
+    await sleep(1.5 * OFFSET_POLL_INTERVAL_MS);
     await loadOffset();
   }
 

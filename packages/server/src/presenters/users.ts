@@ -1,6 +1,7 @@
 // The user fields that may leave the server.
 import type { User } from '@evenfare/shared/contract/account';
 import type { UserRow } from '../db/models/accounts/user.ts';
+import { formatContact } from '../services/auth/contacts.ts';
 import type { ServiceContext } from '../services/context.ts';
 import { listDebts } from '../services/payments/listDebts.ts';
 
@@ -13,6 +14,8 @@ export async function presentUser(
     authSubject: user.authSubject ?? '',
     name: user.name,
     phone: user.phone,
+    displayContact: formatContact(user.authSubject ?? ''),
+    displayPhone: user.phone && formatContact(user.phone),
     status: user.status,
     defaultPaymentMethodId: user.defaultPaymentMethodId,
     createdAt: user.createdAt.toISOString(),

@@ -15,6 +15,21 @@ describe('profile', () => {
     expect(body.phone).toBe('+14015550199');
   });
 
+  test.each([
+    ['+442079460123', '+44 20 7946 0123'],
+    ['ada+12025550188@example.com', 'ada+12025550188@example.com'],
+  ])('the contact %s is displayed as %s', async (authSubject, expected) => {
+    const rider = await server.createRider({ authSubject });
+    const { body } = await rider.api.get('/me');
+    expect(body.displayContact).toBe(expected);
+  });
+
+  test('the phone number is displayed in groups of digits', async () => {
+    const rider = await server.createRider({ phone: '+14015550199' });
+    const { body } = await rider.api.get('/me');
+    expect(body.displayPhone).toBe('+1 401 555 0199');
+  });
+
   test('an invalid phone number leaves the name unchanged', async () => {
     const rider = await server.createRider({ name: 'Before' });
     await rider.api

@@ -37,6 +37,11 @@ export const userSchema = z
     authSubject: z.string().describe('The normalised sign-in contact'),
     name: z.string().nullable(),
     phone: z.string().nullable(),
+    displayContact: z.string().describe('`authSubject`, formatted for reading'),
+    displayPhone: z
+      .string()
+      .nullable()
+      .describe('`phone`, formatted for reading'),
     status: userStatusSchema,
     defaultPaymentMethodId: uuidSchema.nullable(),
     createdAt: instantSchema,

@@ -12,13 +12,14 @@ const PONG_TIMEOUT_MS = 5_000;
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 10_000;
 
-interface TransportListeners {
+export interface TransportListeners {
   onOpen: () => void;
   onMessage: (text: string) => void;
+  /** Called when the connection fails or the server closes it. */
   onClose: () => void;
 }
 
-interface Transport {
+export interface Transport {
   send: (text: string) => void;
   /** Must detach the listeners, so that none is called afterwards. */
   close: () => void;

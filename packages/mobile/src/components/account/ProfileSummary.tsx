@@ -1,4 +1,5 @@
 // The rider's initial, name and phone number, as a button that opens the editor.
+import { formatInitial } from '@evenfare/shared/tracking/tripStatusText';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
@@ -22,7 +23,7 @@ export function ProfileSummary({ name, phone, onPress }: ProfileSummaryProps) {
     >
       <View aria-hidden style={styles.avatar}>
         <AppText variant="title" color="canvas" allowFontScaling={false}>
-          {Array.from(name)[0]?.toUpperCase()}
+          {formatInitial(name)}
         </AppText>
       </View>
       <View style={styles.description}>

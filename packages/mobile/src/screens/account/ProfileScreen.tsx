@@ -29,7 +29,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     <Screen title="Profile">
       <ProfileSummary
         name={user.name ?? ''}
-        phone={user.phone ?? ''}
+        phone={user.displayPhone ?? ''}
         onPress={() => navigation.navigate('EditProfile')}
       />
       <SettingsRow
@@ -71,7 +71,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       <SettingsSection title="Account">
         <SettingsRow
           label="Change sign-in"
-          detail={user.authSubject}
+          detail={user.displayContact}
           onPress={() =>
             navigation.navigate('ContactEntry', { purpose: 'changeContact' })
           }

@@ -54,3 +54,9 @@ export function normalizeContact(
   }
   return contact;
 }
+
+/** Groups the digits of an E.164 number, and returns an email address unchanged. */
+export function formatContact(contact: string): string {
+  const phoneNumber = parsePhoneNumberFromString(contact, { extract: false });
+  return phoneNumber?.formatInternational() ?? contact;
+}

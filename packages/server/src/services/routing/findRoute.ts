@@ -12,7 +12,7 @@ import {
 
 const VALHALLA_SHAPE_PRECISION = 6;
 
-interface RouteResponse {
+interface ValhallaRouteResult {
   trip: {
     /** `length` is in kilometers and `time` in seconds. */
     summary: { length: number; time: number };
@@ -21,7 +21,7 @@ interface RouteResponse {
 }
 
 function requestRoute(router: Router, locations: RouterLocation[]) {
-  return catchNoPath<RouteResponse>(
+  return catchNoPath<ValhallaRouteResult>(
     router.route({ ...CAR_COSTING, locations, directions_type: 'none' })
   );
 }
