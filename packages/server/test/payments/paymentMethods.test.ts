@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { addPaymentMethod } from '../../src/services/paymentMethods/addPaymentMethod.ts';
 import { TEST_PLACES } from '../support/testCity.ts';
 import {
   loseRequest,
@@ -192,20 +193,53 @@ describe('deleting', () => {
     await server.advanceClock(60);
     expect(await countSavedMethods(rider.id)).toBe(1);
   });
+});
 
-  test('account deletion outlasts a provider outage', async () => {
+describe('account deletion', () => {
+  function countMethodRows(rider) {
+    return server.context.db.PaymentMethod.count({
+      where: { userId: rider.id },
+    });
+  }
+
+  test('erases a method whose save is still unconfirmed', async () => {
+    const rider = await server.createRider();
+    scenarios.interceptProvider('saveMethod', loseResponse);
+    await sendToken(rider, 'tok_card').expect(503);
+    await rider.api.delete('/me').expect(202);
+    await server.advanceClock(1);
+
+    scenarios.restoreProvider();
+    await server.advanceClock(60);
+
+    expect(await countMethodRows(rider)).toBe(0);
+    expect(await countSavedMethods(rider.id)).toBe(0);
+  });
+
+  test('stores no method for a save that raced the erasure', async () => {
+    const rider = await server.createRider();
+    await rider.api.delete('/me').expect(202);
+    await server.advanceClock(1);
+
+    await expect(
+      addPaymentMethod(server.context, rider.id, 'tok_card')
+    ).rejects.toMatchObject({ code: 'not_found' });
+    await server.advanceClock(60);
+
+    expect(await countMethodRows(rider)).toBe(0);
+  });
+
+  test('outlasts a provider outage', async () => {
     const { rider } = await createRiderWithRide('completed');
-    const countRows = () =>
-      server.context.db.PaymentMethod.count({ where: { userId: rider.id } });
     scenarios.interceptProvider('removeMethod', loseRequest);
     await rider.api.delete('/me').expect(202);
     await server.advanceClock(60);
-    expect(await countRows()).toBe(1);
+    expect(await countMethodRows(rider)).toBe(1);
 
     scenarios.restoreProvider();
     await server.advanceClock(3600);
 
-    expect(await countRows()).toBe(0);
+    expect(await countMethodRows(rider)).toBe(0);
     expect(await countSavedMethods(rider.id)).toBe(0);
   });
 });

@@ -9,20 +9,24 @@ import { lockUser } from './lockUser.ts';
 export async function eraseAccount(
   context: ServiceContext,
   userId: string,
-  contact: string | null
+  contact: string
 ): Promise<void> {
   const { db, clock } = context;
   await erasePaymentMethods(context, userId);
   // Outside the transaction: sign-in locks a challenge before its user.
   await db.SignInChallenge.destroy({
-    where: { [Op.or]: [{ userId }, { contact: contact ?? '' }] },
+    where: { [Op.or]: [{ userId }, { contact }] },
   });
 
   await db.sequelize.transaction(async transaction => {
     const user = await lockUser(context, userId, transaction);
     const ownedRows = { where: { userId }, transaction };
-    // A method remains if the provider has not confirmed its removal yet.
-    if (user.erasedAt || (await db.PaymentMethod.count(ownedRows)) > 0) {
+    // While either row remains, the provider may still hold a method.
+    if (
+      user.erasedAt ||
+      (await db.PaymentMethodRequest.count(ownedRows)) > 0 ||
+      (await db.PaymentMethod.count(ownedRows)) > 0
+    ) {
       return;
     }
 

@@ -1,46 +1,36 @@
 // Erases the accounts whose deletion no longer waits on a ride or a payment.
-import { Op } from 'sequelize';
-import type { UserRow } from '../../db/models/accounts/user.ts';
+import { addSeconds } from '@evenfare/shared/rules/instant';
 import type { ServiceContext } from '../context.ts';
-import { hasUnsettledPayments } from '../payments/hasUnsettledPayments.ts';
-import { listDebts } from '../payments/listDebts.ts';
 import { eraseAccount } from './eraseAccount.ts';
 
-const MAX_DEBT_DELAY_MS = 30 * 24 * 3600_000;
+const MAX_DEBT_DELAY_S = 30 * 24 * 3600;
 
-async function isReadyForErasure(
-  context: ServiceContext,
-  user: UserRow
-): Promise<boolean> {
-  const { db, clock } = context;
-  // In the order that a ride passes through them, so none is missed in transit.
-  const openRideCount = await db.Ride.count({
-    where: { userId: user.id, endedAt: null },
-  });
-  if (openRideCount > 0 || (await hasUnsettledPayments(context, user.id))) {
-    return false;
-  }
-  const debts = await listDebts(context, user.id);
-  const delayMs = clock.now().getTime() - Number(user.deletionRequestedAt);
-  return debts.length === 0 || delayMs >= MAX_DEBT_DELAY_MS;
-}
+// One statement, so its snapshot sees a ride as open, settling or owing, and
+// accounts that wait for weeks cost no query each.
+const SETTLED_ACCOUNTS_SQL = `
+  SELECT id, auth_subject AS contact FROM users
+  WHERE deletion_requested_at IS NOT NULL AND erased_at IS NULL
+    AND NOT EXISTS (
+      SELECT FROM rides WHERE user_id = users.id AND ended_at IS NULL
+    )
+    AND NOT EXISTS (
+      SELECT FROM payments WHERE user_id = users.id
+        AND (due_at IS NOT NULL OR (owing_cents > 0 AND deletion_requested_at > $1))
+    )`;
 
 export async function eraseSettledAccounts(
   context: ServiceContext
 ): Promise<void> {
-  const users = await context.db.User.findAll({
-    where: { deletionRequestedAt: { [Op.ne]: null }, erasedAt: null },
-  });
-  for (const user of users) {
+  const { db, clock, logger } = context;
+  const users = await db.selectRows<{ id: string; contact: string }>(
+    SETTLED_ACCOUNTS_SQL,
+    [addSeconds(clock.now(), -MAX_DEBT_DELAY_S)]
+  );
+  for (const { id: userId, contact } of users) {
     try {
-      if (await isReadyForErasure(context, user)) {
-        await eraseAccount(context, user.id, user.authSubject);
-      }
+      await eraseAccount(context, userId, contact);
     } catch (error) {
-      context.logger.error(
-        { err: error, userId: user.id },
-        'Account erasure failed'
-      );
+      logger.error({ err: error, userId }, 'Account erasure failed');
     }
   }
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@evenfare/shared/contract/errors';
 import type { CreationAttributes, Transaction } from 'sequelize';
 import type { PaymentMethodRow } from '../../db/models/payments/paymentMethod.ts';
+import { assertNotErased } from '../accounts/assertNotErased.ts';
 import { lockUser } from '../accounts/lockUser.ts';
 import { saveUserChange } from '../accounts/saveUserChange.ts';
 import type { ServiceContext } from '../context.ts';
@@ -50,10 +51,12 @@ export async function addPaymentMethod(
   token: string
 ): Promise<PaymentMethodRow> {
   const { db } = context;
-  const request = await db.PaymentMethodRequest.create({
-    userId,
-    token,
-    dueAt: getCleanupDueAt(context),
+  const request = await db.sequelize.transaction(async transaction => {
+    assertNotErased(await lockUser(context, userId, transaction));
+    return db.PaymentMethodRequest.create(
+      { userId, token, dueAt: getCleanupDueAt(context) },
+      { transaction }
+    );
   });
   const outcome = await sendSaveRequest(context, request);
   if (outcome.status === 'unknown') {

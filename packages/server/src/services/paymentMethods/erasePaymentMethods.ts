@@ -3,13 +3,13 @@ import type { ServiceContext } from '../context.ts';
 import { removeAtProvider, resolveInterruptedSave } from './providerCleanup.ts';
 
 /**
- * Removes a rider's methods at the provider and deletes their rows. Resolves false
- * while any remains, in which case the caller must repeat it later.
+ * Removes a rider's methods at the provider and deletes their rows. A row remains
+ * while the provider's outcome is unknown, so the caller must repeat it later.
  */
 export async function erasePaymentMethods(
   context: ServiceContext,
   userId: string
-): Promise<boolean> {
+): Promise<void> {
   const { db, clock } = context;
   const where = { userId };
   for (const request of await db.PaymentMethodRequest.findAll({ where })) {
@@ -29,8 +29,4 @@ export async function erasePaymentMethods(
   await db.PaymentMethod.destroy({
     where: { userId, deletedAt: { [Op.ne]: null }, removalDueAt: null },
   });
-
-  const requestCount = await db.PaymentMethodRequest.count({ where });
-  const methodCount = await db.PaymentMethod.count({ where });
-  return requestCount + methodCount === 0;
 }
