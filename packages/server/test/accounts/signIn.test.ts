@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { registerDevice } from '../../src/services/accounts/registerDevice.ts';
+import { authenticateRider } from '../../src/services/auth/sessions.ts';
 import {
   createSignInSteps,
   createUniqueContact,
@@ -163,6 +165,19 @@ describe('sessions', () => {
     await first.api.post('/auth/signout').expect(204);
     await first.api.get('/me').expect(401);
     await second.api.get('/me').expect(200);
+  });
+
+  test('a push token that raced a sign-out is unauthenticated', async () => {
+    const rider = await signIn();
+    const session = await authenticateRider(server.context, rider.token);
+    await rider.api.post('/auth/signout').expect(204);
+
+    await expect(
+      registerDevice(server.context, session, {
+        token: 'late',
+        platform: 'ios',
+      })
+    ).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
   test('signing out removes the push token', async () => {
