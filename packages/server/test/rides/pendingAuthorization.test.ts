@@ -95,3 +95,20 @@ test('releases a hold that is approved after the rider cancelled', async () => {
     ['release', ride.quotedFareCents],
   ]);
 });
+
+test('places no hold on a second method when the first is then declined', async () => {
+  const { rider, ride } = await bookUnansweredRide('tok_declined');
+  const { body: card } = await rider.api
+    .post('/payment-methods')
+    .send({ token: 'tok_card' });
+  const request = rider.api
+    .post(`/rides/${ride.id}/pay`)
+    .send({ paymentMethodId: card.id });
+  const errorCode = await getErrorCode(request);
+
+  restoreProvider();
+  await server.advanceClock(5);
+
+  expect(await listLedgerEntries(ride)).toEqual([]);
+  expect(errorCode).toBe('invalid_state');
+});

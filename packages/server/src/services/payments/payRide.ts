@@ -4,6 +4,7 @@ import type { ServiceContext } from '../context.ts';
 import { getPaymentMethod } from '../paymentMethods/getPaymentMethod.ts';
 import { changeOwnRide } from '../rides/changeOwnRide.ts';
 import type { OwnRideKey } from '../rides/findRides.ts';
+import { createRideStateError } from '../rides/rideErrors.ts';
 import { settleAndReloadRide } from '../rides/settleAndReloadRide.ts';
 import { scheduleRetry } from './scheduleRetry.ts';
 
@@ -14,6 +15,10 @@ export async function payRide(
   paymentMethodId: string
 ): Promise<RideAttributes> {
   await changeOwnRide(context, key, async (lockedRide, transaction) => {
+    // A retry of the first authorization would place a hold on a cancelled ride.
+    if (lockedRide.status === 'requested') {
+      throw createRideStateError(lockedRide);
+    }
     await getPaymentMethod(context, key.userId, paymentMethodId, transaction);
     await scheduleRetry(context, lockedRide, paymentMethodId, transaction);
   });
