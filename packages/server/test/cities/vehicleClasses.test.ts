@@ -1,6 +1,12 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { TEST_CLASSES } from '../support/testCity.ts';
 import { startTestServer } from '../support/testServer.ts';
+
+const OMITTED_FIELDS = {
+  currency: undefined,
+  bodyStyle: undefined,
+  luggageCount: undefined,
+};
 
 const server = await startTestServer();
 const rider = await server.createRider();
@@ -22,6 +28,31 @@ test('saving returns the class under the id in the path', async () => {
     id: 'van',
     seats: 7,
   });
+});
+
+test('repricing keeps the fields that the request omits', async () => {
+  const storedClass = { ...TEST_CLASSES.suv, id: 'wagon', currency: 'EUR' };
+  await saveClass('wagon', storedClass).expect(200);
+
+  await saveClass('wagon', {
+    ...storedClass,
+    ...OMITTED_FIELDS,
+    perKm: 300,
+  }).expect(200, { ...storedClass, perKm: 300 });
+});
+
+test('a new class without a currency takes that of the open areas', async () => {
+  const { body } = await saveClass('compact', OMITTED_FIELDS).expect(200);
+  expect(body.currency).toBe('USD');
+});
+
+test('a new class needs a currency while no area is open', async () => {
+  const { ServiceArea } = server.context.db;
+  await ServiceArea.update({ active: false }, { where: {} });
+  onTestFinished(() => ServiceArea.update({ active: true }, { where: {} }));
+
+  const { body } = await saveClass('shuttle', OMITTED_FIELDS).expect(400);
+  expect(body.details).toHaveProperty('currency');
 });
 
 test('a retired class leaves the list at once', async () => {

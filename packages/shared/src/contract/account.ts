@@ -61,11 +61,11 @@ export type User = z.infer<typeof userSchema>;
 
 const profileUpdateSchema = z
   .object({
-    name: nameSchema,
-    phone: phoneSchema,
-    notifications: notificationSettingsSchema.partial(),
-    defaultPaymentMethodId: uuidSchema,
-    pickupPin: z.boolean(),
+    name: nameSchema.nullable(),
+    phone: phoneSchema.nullable(),
+    notifications: notificationSettingsSchema.partial().nullable(),
+    defaultPaymentMethodId: uuidSchema.nullable(),
+    pickupPin: z.boolean().nullable(),
   })
   .partial();
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;

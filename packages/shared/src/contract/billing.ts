@@ -5,6 +5,7 @@ import { opsRideSchema } from './opsRides.ts';
 import {
   centsSchema,
   clientIdSchema,
+  createOptionalQuerySchema,
   idParamsSchema,
   uuidSchema,
 } from './primitives.ts';
@@ -35,7 +36,10 @@ export const billingEndpoints = {
     path: '/rides/export.csv',
     access: 'rider',
     summary: 'Export trips between two local dates, both included',
-    query: z.object({ from: z.iso.date(), to: z.iso.date() }).partial(),
+    query: z.object({
+      from: createOptionalQuerySchema(z.iso.date()),
+      to: createOptionalQuerySchema(z.iso.date()),
+    }),
     status: 200,
     contentType: 'text/csv',
   },

@@ -5,6 +5,7 @@ import { MAX_STOP_COUNT, placeSchema } from './places.ts';
 import {
   clientIdSchema,
   createListSchema,
+  createOptionalQuerySchema,
   createTextSchema,
   cursorSchema,
   idParamsSchema,
@@ -68,9 +69,10 @@ export const opsRideEndpoints = {
     path: '/ops/rides',
     access: 'ops',
     summary: 'List rides, newest first',
-    query: z
-      .object({ status: rideStatusSchema, cursor: cursorSchema })
-      .partial(),
+    query: z.object({
+      status: createOptionalQuerySchema(rideStatusSchema),
+      cursor: cursorSchema,
+    }),
     status: 200,
     response: createListSchema(opsRideSchema),
   },

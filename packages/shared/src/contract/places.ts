@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { EndpointTable } from './endpoint.ts';
 import {
   createListSchema,
+  createOptionalQuerySchema,
   createQueryNumberSchema,
   createTextSchema,
 } from './primitives.ts';
@@ -57,7 +58,8 @@ export const tripSchema = z.object({
   stops: z
     .array(placeSchema)
     .max(MAX_STOP_COUNT, `A ride can have up to ${MAX_STOP_COUNT} stops`)
-    .default([]),
+    .nullish()
+    .transform(stops => stops ?? []),
   destination: placeSchema,
 });
 export type Trip = z.infer<typeof tripSchema>;
@@ -75,9 +77,11 @@ export const placeEndpoints = {
     path: '/places/autocomplete',
     access: 'rider',
     summary: 'Search addresses and places, best first',
-    query: coordinateQuerySchema
-      .partial()
-      .extend({ q: createTextSchema(0, MAX_SEARCH_TEXT_LENGTH) }),
+    query: z.object({
+      q: createTextSchema(0, MAX_SEARCH_TEXT_LENGTH),
+      lat: createOptionalQuerySchema(coordinateQuerySchema.shape.lat),
+      lon: createOptionalQuerySchema(coordinateQuerySchema.shape.lon),
+    }),
     status: 200,
     response: createListSchema(placeResultSchema),
   },

@@ -36,6 +36,18 @@ export function createQueryNumberSchema(numberSchema: z.ZodNumber) {
     .pipe(numberSchema);
 }
 
+/** An optional query parameter. An empty value, as in `?cursor=`, counts as omitted. */
+export function createOptionalQuerySchema<Schema extends z.ZodType>(
+  schema: Schema
+) {
+  return z
+    .preprocess(
+      (value: z.input<Schema> | '') => (value === '' ? undefined : value),
+      schema.optional()
+    )
+    .optional();
+}
+
 export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({
     items: z.array(itemSchema),
@@ -49,12 +61,16 @@ export const uuidSchema = z.guid().toLowerCase();
 /** An identifier that the client chooses, such as an idempotency key. */
 export const clientIdSchema = createTextSchema(1, 128);
 
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+export const instantSchema = z
+  .string()
+  // ISO 8601 lets zero seconds be omitted, which Java's date classes do.
+  .overwrite(text => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(z.iso.datetime({ offset: true }))
   .refine(
     instant => /^(19[7-9]\d|2\d{3})/.test(instant),
     'The year must be from 1970 to 2999'
-  );
+  )
+  .meta({ format: 'date-time' });
 
 export const centsSchema = z.number().int().min(0).max(MAX_CENTS);
 export const currencySchema = z
@@ -62,5 +78,5 @@ export const currencySchema = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'Use a three-letter ISO 4217 code');
-export const cursorSchema = createTextSchema(1, 200);
+export const cursorSchema = createOptionalQuerySchema(createTextSchema(1, 200));
 export const idParamsSchema = z.object({ id: uuidSchema });

@@ -5,6 +5,7 @@ import {
   centsSchema,
   clientIdSchema,
   createListSchema,
+  createOptionalQuerySchema,
   createTextSchema,
   cursorSchema,
   idParamsSchema,
@@ -37,8 +38,8 @@ export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 
 const rideUpdateSchema = z
   .object({
-    scheduledFor: instantSchema,
-    quoteId: uuidSchema,
+    scheduledFor: instantSchema.nullable(),
+    quoteId: uuidSchema.nullable(),
     memo: createTextSchema(0, MAX_MEMO_LENGTH).nullable(),
     pickupPin: z.literal(false).describe('Turns the PIN off for this ride'),
   })
@@ -67,9 +68,10 @@ export const rideEndpoints = {
     path: '/rides',
     access: 'rider',
     summary: 'List rides, newest first',
-    query: z
-      .object({ scope: z.enum(['open', 'past']), cursor: cursorSchema })
-      .partial(),
+    query: z.object({
+      scope: createOptionalQuerySchema(z.enum(['open', 'past'])),
+      cursor: cursorSchema,
+    }),
     status: 200,
     response: createListSchema(rideSchema),
   },

@@ -4,6 +4,7 @@ import type { EndpointTable } from './endpoint.ts';
 import {
   clientIdSchema,
   createListSchema,
+  createOptionalQuerySchema,
   createTextSchema,
   cursorSchema,
   idParamsSchema,
@@ -95,7 +96,8 @@ const ticketRequestSchema = z.discriminatedUnion('kind', [
   ),
   createTicketRequestSchema('issue', reportDescriptionSchema),
   createTicketRequestSchema('lost_item', reportDescriptionSchema),
-  createTicketRequestSchema('safety', reportDescriptionSchema),
+  // A rider in danger may have no time to write a description.
+  createTicketRequestSchema('safety', reportDescriptionSchema.nullish()),
 ]);
 export type TicketRequest = z.infer<typeof ticketRequestSchema>;
 
@@ -103,7 +105,7 @@ const messageRequestSchema = z.object({
   id: clientIdSchema,
   body: messageBodySchema,
 });
-const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
+const pageQuerySchema = z.object({ cursor: cursorSchema });
 
 export const supportEndpoints = {
   listTickets: {
@@ -166,7 +168,9 @@ export const supportEndpoints = {
     path: '/ops/tickets',
     access: 'ops',
     summary: 'List tickets: safety first, then oldest first',
-    query: pageQuerySchema.extend({ status: ticketStatusSchema.optional() }),
+    query: pageQuerySchema.extend({
+      status: createOptionalQuerySchema(ticketStatusSchema),
+    }),
     status: 200,
     response: createListSchema(opsTicketSchema),
   },

@@ -34,18 +34,23 @@ const vehicleClassSchema = z
     ...ratesSchema.shape,
     currency: currencySchema,
     active: z.boolean(),
-    bodyStyle: bodyStyleSchema.default('sedan'),
+    bodyStyle: bodyStyleSchema,
     luggageCount: z
       .number()
       .int()
       .min(0)
       .max(20)
       .nullable()
-      .default(null)
+
       .describe('Large suitcases that fit'),
   })
   .meta({ id: 'VehicleClass' });
 export type VehicleClass = z.infer<typeof vehicleClassSchema>;
+
+const vehicleClassUpdateSchema = vehicleClassSchema
+  .omit({ id: true })
+  .partial({ currency: true, bodyStyle: true, luggageCount: true });
+export type VehicleClassUpdate = z.infer<typeof vehicleClassUpdateSchema>;
 
 const nearbyVehicleSchema = z.object({
   id: clientIdSchema,
@@ -90,9 +95,10 @@ export const vehicleEndpoints = {
     method: 'put',
     path: '/ops/vehicle-classes/:id',
     access: 'ops',
-    summary: 'Create, reprice or retire a vehicle class',
+    summary:
+      'Create, reprice or retire a vehicle class. An omitted field keeps its value.',
     params: z.object({ id: clientIdSchema }),
-    body: vehicleClassSchema.omit({ id: true }),
+    body: vehicleClassUpdateSchema,
     status: 200,
     response: vehicleClassSchema,
   },

@@ -15,7 +15,7 @@ export async function updateProfile(
   const phone =
     update.phone &&
     parsePhoneNumber(update.phone, context.settings.defaultPhoneCountry);
-  if (phone === null) {
+  if (update.phone && !phone) {
     throw createInvalidFieldError(
       'phone',
       'Enter a phone number with its country code.'
