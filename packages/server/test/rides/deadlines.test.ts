@@ -192,6 +192,8 @@ describe('the deadline job', () => {
 
   test('continues past a ride that fails, and retries it', async () => {
     const { sequelize } = server.context.db;
+    const earlierBooking = await createRiderWithRide('matching');
+    server.clock.advance(1);
     const failingBooking = await createRiderWithRide('matching');
     server.clock.advance(1);
     const laterBooking = await createRiderWithRide('matching');
@@ -202,6 +204,7 @@ describe('the deadline job', () => {
       }
     );
     await server.advanceClock(300);
+    expect(await listNoticeKinds(earlierBooking.rider)).toEqual(['no_driver']);
     expect(await getStatus(failingBooking)).toBe('matching');
     expect(await getStatus(laterBooking)).toBe('no_driver');
 

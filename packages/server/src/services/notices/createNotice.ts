@@ -1,12 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Notice } from '@evenfare/shared/contract/notices';
 import type { Transaction } from 'sequelize';
+import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
 import { queueMessage } from './queueMessage.ts';
-
-type NewNotice = Pick<Notice, 'rideId' | 'kind' | 'title' | 'message'> & {
-  userId: string;
-};
 
 const ALERT_KINDS: Notice['kind'][] = [
   'late',
@@ -16,36 +14,21 @@ const ALERT_KINDS: Notice['kind'][] = [
   'hold_failed',
 ];
 
-async function isScheduledRideAlert(
-  { db }: ServiceContext,
-  { kind, rideId }: NewNotice,
-  transaction: Transaction
-): Promise<boolean> {
-  if (rideId === null || !ALERT_KINDS.includes(kind)) {
-    return false;
-  }
-  const ride = await db.Ride.findByPk(rideId, {
-    attributes: ['scheduledFor'],
-    transaction,
-    rejectOnEmpty: true,
-  });
-  return ride.scheduledFor !== null;
-}
-
 /**
  * Stores a notice, announces it to the rider's sockets and queues a push
  * message. Trouble with a scheduled ride is also queued for mail or SMS.
  */
 export async function createNotice(
   context: ServiceContext,
-  notice: NewNotice,
+  { id: rideId, userId, scheduledFor }: RideAttributes,
+  { kind, title, message }: Pick<Notice, 'kind' | 'title' | 'message'>,
   transaction: Transaction
 ): Promise<void> {
   const { db, clock } = context;
-  const { userId, rideId, title, message } = notice;
-  const { id } = await db.Notice.create(
-    { ...notice, at: clock.now() },
-    { transaction }
+  const id = randomUUID();
+  await db.Notice.create(
+    { id, userId, rideId, kind, title, message, at: clock.now() },
+    { transaction, validate: false, returning: false }
   );
   await publishChange(
     db,
@@ -59,7 +42,7 @@ export async function createNotice(
     { userId, channel: 'push', toggle: 'rideUpdates', content },
     transaction
   );
-  if (await isScheduledRideAlert(context, notice, transaction)) {
+  if (scheduledFor && ALERT_KINDS.includes(kind)) {
     await queueMessage(
       context,
       { userId, channel: 'contact', toggle: 'scheduledRideAlerts', content },

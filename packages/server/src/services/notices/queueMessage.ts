@@ -10,6 +10,6 @@ export async function queueMessage(
 ): Promise<void> {
   await db.OutboxMessage.create(
     { ...message, nextAttemptAt: clock.now() },
-    { transaction, returning: false }
+    { transaction, validate: false, returning: false }
   );
 }

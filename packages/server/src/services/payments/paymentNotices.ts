@@ -12,12 +12,11 @@ export async function notifyOfOperation(
   { kind, status, amountCents }: PaymentOperation,
   transaction: Transaction
 ): Promise<void> {
-  const recipient = { userId: ride.userId, rideId: ride.id };
   if (kind === 'authorize' && status === 'declined' && !ride.endedAt) {
     await createNotice(
       context,
+      ride,
       {
-        ...recipient,
         kind: 'hold_failed',
         title: 'Please update your payment method',
         message:
@@ -29,8 +28,8 @@ export async function notifyOfOperation(
   if (kind === 'refund' && status === 'succeeded') {
     await createNotice(
       context,
+      ride,
       {
-        ...recipient,
         kind: 'refunded',
         title: 'Refund sent',
         message: `We refunded ${formatMoney(amountCents, ride.currency)}. Your bank may take a few days to show it.`,
@@ -48,9 +47,8 @@ export function notifyOfDebt(
 ): Promise<void> {
   return createNotice(
     context,
+    ride,
     {
-      userId: ride.userId,
-      rideId: ride.id,
       kind: 'payment_failed',
       title: 'Payment failed',
       message: `We couldn’t charge ${formatMoney(owingCents, ride.currency)} for your ride. Update your payment method to book again.`,

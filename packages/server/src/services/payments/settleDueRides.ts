@@ -11,16 +11,22 @@ const CONCURRENCY = 4;
 // A slower call continues in the background, so it does not delay other rides.
 const RIDE_TIMEOUT_MS = 2000;
 
-// If this server stops, another claims the rides when the lease ends.
+/** If this server stops, another claims its rides after this long. */
+export const SETTLEMENT_LEASE_S = 10;
+
 const CLAIM_SQL = `
-  UPDATE payments SET due_at = $1::timestamptz + interval '10 seconds'
+  UPDATE payments SET due_at = $1::timestamptz + interval '${SETTLEMENT_LEASE_S} seconds'
   WHERE id = ANY(ARRAY(
     SELECT id FROM payments WHERE due_at <= $2
     ORDER BY due_at LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
   ))
-  RETURNING ride_id AS "rideId"`;
+  RETURNING ride_id AS "rideId", EXISTS (
+    SELECT FROM payment_operations
+    WHERE ride_id = payments.ride_id AND status = 'pending'
+  ) AS "hasPendingOperation"`;
 
-async function resumeSettlement(
+/** Plans a ride's next operation, then sends it. */
+export async function resumeSettlement(
   context: ServiceContext,
   rideId: string
 ): Promise<void> {
@@ -38,14 +44,22 @@ async function resumeSettlement(
 export async function settleDueRides(context: ServiceContext): Promise<void> {
   // A fixed cutoff ends the run even while retries keep falling due.
   const cutoff = context.clock.now();
-  let claimedRows: { rideId: string }[];
+  let claimedRows: { rideId: string; hasPendingOperation: boolean }[];
   do {
     claimedRows = await context.db.selectRows(CLAIM_SQL, [
       context.clock.now(),
       cutoff,
     ]);
-    await pMap(claimedRows, row => resumeSettlement(context, row.rideId), {
-      concurrency: CONCURRENCY,
-    });
+    await pMap(
+      claimedRows,
+      async ({ rideId, hasPendingOperation }) => {
+        if (hasPendingOperation) {
+          await settleRideWithin(context, rideId, RIDE_TIMEOUT_MS);
+        } else {
+          await resumeSettlement(context, rideId);
+        }
+      },
+      { concurrency: CONCURRENCY }
+    );
   } while (claimedRows.length === BATCH_SIZE);
 }

@@ -99,12 +99,8 @@ export async function notifyRider(
 ): Promise<void> {
   await createNotice(
     context,
-    {
-      userId: ride.userId,
-      rideId: ride.id,
-      kind,
-      ...NOTICE_TEMPLATES[kind](ride),
-    },
+    ride,
+    { kind, ...NOTICE_TEMPLATES[kind](ride) },
     transaction
   );
 }

@@ -1,10 +1,12 @@
-// Applies an action to many rides, each in its own transaction, so that a ride
-// that fails or stays locked delays no other, and servers share the work.
+// Applies an action to many rides, in small batches that servers share. A ride
+// that fails or stays locked is skipped, so it delays no other.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Op, type Transaction, type WhereAttributeHash } from 'sequelize';
 import type { RideAttributes, RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 
+// Rides in a batch share one SELECT and one commit, and stay locked until it.
+const BATCH_SIZE = 10;
 const WORKER_COUNT = 4;
 const MAX_PASS_COUNT = 10;
 const PASS_DELAY_MS = 50;
@@ -23,21 +25,22 @@ function buildPendingFilter({ filter, failedIds }: Sweep): RideFilter {
 }
 
 /** Returns false when every pending ride is handled or locked. */
-async function processNextRide(
+async function processNextBatch(
   { db, logger }: ServiceContext,
   sweep: Sweep
 ): Promise<boolean> {
   let rideId: string | undefined;
   try {
     await db.sequelize.transaction(async transaction => {
-      const ride = await db.Ride.findOne({
+      const rides = await db.Ride.findAll({
         where: buildPendingFilter(sweep),
         order: ['nextDeadlineAt'],
+        limit: BATCH_SIZE,
         lock: transaction.LOCK.NO_KEY_UPDATE,
         skipLocked: true,
         transaction,
       });
-      if (ride) {
+      for (const ride of rides) {
         rideId = ride.id;
         await sweep.action(ride, transaction);
       }
@@ -46,6 +49,7 @@ async function processNextRide(
     if (rideId === undefined) {
       throw error;
     }
+    // The batch is rolled back, and the next one takes its other rides again.
     sweep.failedIds.push(rideId);
     logger.error({ err: error, rideId }, 'Ride sweep action failed');
   }
@@ -53,9 +57,9 @@ async function processNextRide(
 }
 
 async function runWorker(context: ServiceContext, sweep: Sweep): Promise<void> {
-  let hasProcessedRide = true;
-  while (hasProcessedRide) {
-    hasProcessedRide = await processNextRide(context, sweep);
+  let hasProcessedBatch = true;
+  while (hasProcessedBatch) {
+    hasProcessedBatch = await processNextBatch(context, sweep);
   }
 }
 
@@ -80,7 +84,7 @@ export async function sweepRides(
       await sleep(PASS_DELAY_MS);
     }
     const workers = Array.from(
-      { length: Math.min(pendingCount, WORKER_COUNT) },
+      { length: Math.min(Math.ceil(pendingCount / BATCH_SIZE), WORKER_COUNT) },
       () => runWorker(context, sweep)
     );
     await Promise.all(workers);
