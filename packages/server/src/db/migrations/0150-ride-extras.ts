@@ -22,5 +22,6 @@ export const sql = `
   UPDATE rides SET
     warning_due_at = scheduled_for - interval '10 minutes',
     next_deadline_at = least(next_deadline_at, scheduled_for - interval '10 minutes')
-  WHERE status = 'matching' AND scheduled_for IS NOT NULL;
+  WHERE status IN ('matching', 'driver_assigned', 'arrived')
+    AND scheduled_for IS NOT NULL;
 `;
