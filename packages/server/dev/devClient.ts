@@ -1,6 +1,7 @@
 // Calls a running development server's /dev routes, and signs riders up on it.
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { createApiClient } from './apiClient.ts';
+import type { OutboxEntry } from './fakes/fakeOutbox.ts';
 
 export async function callDevRoute<Result>(
   baseUrl: string,
@@ -29,12 +30,13 @@ export async function readLatestCode(
   baseUrl: string,
   contact: string
 ): Promise<string> {
-  const { items } = await callDevRoute<{ items: { text: string }[] }>(
+  const { items } = await callDevRoute<{ items: OutboxEntry[] }>(
     baseUrl,
     'GET',
     `/dev/outbox?to=${encodeURIComponent(contact)}`
   );
-  const code = extractSignInCode(items[0]?.text ?? '');
+  const latestEntry = items.find(({ channel }) => channel !== 'push');
+  const code = extractSignInCode(latestEntry?.text ?? '');
   if (!code) {
     throw new Error(`The latest outbox entry for ${contact} holds no code`);
   }

@@ -1,12 +1,13 @@
 // The /dev routes: outbox, clock, simulation controls and reset.
+import { createOptionalQuerySchema } from '@evenfare/shared/contract/primitives';
 import { json, Router } from 'express';
 import { z } from 'zod';
-import { runAllJobs } from '../src/jobs/scheduler.ts';
 import { parseInput } from '../src/middleware/parseInput.ts';
 import { listVehicleClasses } from '../src/services/areas/catalog.ts';
 import type { ServiceContext } from '../src/services/context.ts';
 import { simulationControlsSchema, type DevState } from './devContract.ts';
 import type { DevContext } from './devContext.ts';
+import { runDueWork } from './runDueWork.ts';
 import { resetDevData } from './seed/resetDevData.ts';
 import { TEST_LOGINS } from './seed/testLogins.ts';
 
@@ -14,7 +15,9 @@ const MAX_ADVANCE_S = 10 * 365 * 24 * 3600;
 const clockBodySchema = z.object({
   advanceS: z.number().min(0).max(MAX_ADVANCE_S),
 });
-const outboxQuerySchema = z.object({ to: z.string().optional() });
+const outboxQuerySchema = z.object({
+  to: createOptionalQuerySchema(z.string()),
+});
 
 async function getDevState(
   context: ServiceContext,
@@ -66,7 +69,7 @@ export function createDevRouter(
   router.post('/dev/clock', async (request, response) => {
     const { advanceS } = parseInput(clockBodySchema, request.body);
     await dev.clock.advanceBy(advanceS * 1000);
-    await runAllJobs(context);
+    await runDueWork(context);
     const now = dev.clock.now();
     response.set('Date', now.toUTCString()).json({ now });
   });

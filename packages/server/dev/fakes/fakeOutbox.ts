@@ -6,11 +6,23 @@ import { createFakeTables } from './fakeStore.ts';
 
 export interface OutboxEntry {
   channel: 'mail' | 'sms' | 'push';
-  /** The normalised contact, or the device token of a push message. */
+  /** The normalised contact. A push message is stored under its device token. */
   to: string;
   text: string;
   push?: PushMessage | null;
 }
+
+const LIST_ENTRIES_SQL = `
+  WITH device_contacts AS NOT MATERIALIZED (
+    SELECT token, auth_subject AS contact
+    FROM devices JOIN users ON users.id = user_id
+  )
+  SELECT channel, coalesce($1, contact, recipient) AS "to", text, push
+  FROM fakes.outbox LEFT JOIN device_contacts ON token = recipient
+  WHERE $1 IS NULL OR recipient = ANY(
+    ARRAY(SELECT token FROM device_contacts WHERE contact = $1) || $1
+  )
+  ORDER BY id DESC LIMIT 200`;
 
 export async function createFakeOutbox(store: pg.Pool) {
   await createFakeTables(
@@ -33,13 +45,14 @@ export async function createFakeOutbox(store: pg.Pool) {
     );
   }
 
-  /** Returns the latest 200 entries, newest first. */
+  /**
+   * Returns the latest 200 entries, newest first. `recipient` is a device token,
+   * or a contact, which includes the push messages to that rider's devices.
+   */
   async function listEntries(recipient?: string): Promise<OutboxEntry[]> {
-    const { rows } = await store.query<OutboxEntry>(
-      `SELECT channel, recipient AS "to", text, push FROM fakes.outbox
-       WHERE $1::text IS NULL OR recipient = $1 ORDER BY id DESC LIMIT 200`,
-      [recipient]
-    );
+    const { rows } = await store.query<OutboxEntry>(LIST_ENTRIES_SQL, [
+      recipient,
+    ]);
     return rows;
   }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { noticeSchema } from '@evenfare/shared/contract/notices';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { createSession } from '../../src/services/auth/sessions.ts';
 import { createRideScenarios, getErrorCode } from '../support/rideScenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -27,27 +28,28 @@ beforeEach(() => {
   sendMail.mockReset().mockImplementation(server.fakes.providers.mail.sendMail);
 });
 
+function registerDevice(sessionToken) {
+  return server
+    .createClient(sessionToken)
+    .post('/devices')
+    .send({ token: randomUUID(), platform: 'ios' })
+    .expect(204);
+}
+
 async function createRiderWithDevice(attributes) {
   const rider = await createPayingRider(attributes);
-  const deviceToken = randomUUID();
-  await rider.api
-    .post('/devices')
-    .send({ token: deviceToken, platform: 'ios' })
-    .expect(204);
-  return { ...rider, deviceToken };
+  await registerDevice(rider.token);
+  return rider;
 }
 
 async function declareRideLate(rider, status = 'scheduled') {
   await sendEvent(await createRideInStatus(rider, status), 'late').expect(200);
 }
 
-async function listDeliveredChannels({ deviceToken, contact }) {
-  const { listEntries } = server.fakes.outbox;
-  const entries = [
-    ...(await listEntries(deviceToken)),
-    ...(await listEntries(contact)),
-  ];
-  return entries.map(entry => entry.channel);
+/** Oldest first. */
+async function listDeliveredChannels({ contact }) {
+  const entries = await server.fakes.outbox.listEntries(contact);
+  return entries.map(entry => entry.channel).toReversed();
 }
 
 test('gives times in the pickup’s zone, across a clock change', async () => {
@@ -154,14 +156,14 @@ test('retries only the channel that failed', async () => {
 
 test('does not repeat a push because another device failed', async () => {
   const rider = await createRiderWithDevice();
-  await rider.api
-    .post('/devices')
-    .send({ token: randomUUID(), platform: 'android' });
+  await registerDevice(await createSession(server.context, rider.id));
   await declareRideLate(rider);
   sendPush.mockRejectedValueOnce(new Error('Invalid token'));
   await server.advanceClock(0);
   await server.advanceClock(30);
-  expect(sendPush).toHaveBeenCalledTimes(2);
+  const deviceTokens = sendPush.mock.calls.map(([device]) => device.token);
+  expect(deviceTokens).toHaveLength(2);
+  expect(deviceTokens[0]).not.toBe(deviceTokens[1]);
 });
 
 test('gives up on a message after 20 attempts', async () => {

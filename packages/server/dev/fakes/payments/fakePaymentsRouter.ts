@@ -2,6 +2,7 @@
 import { paymentEndpoints } from '@evenfare/shared/contract/payments';
 import {
   clientIdSchema,
+  createOptionalQuerySchema,
   uuidSchema,
 } from '@evenfare/shared/contract/primitives';
 import { Router } from 'express';
@@ -16,7 +17,9 @@ export const FORM_PATH = '/dev/payment-form';
 const formQuerySchema = paymentEndpoints.createPaymentForm.body.extend({
   state: clientIdSchema,
 });
-const ledgerQuerySchema = z.object({ rideId: uuidSchema.optional() });
+const ledgerQuerySchema = z.object({
+  rideId: createOptionalQuerySchema(uuidSchema),
+});
 
 export function createFakePaymentsRouter(ledger: FakeLedger): Router {
   const router = Router();
