@@ -1,16 +1,30 @@
 // Choosing the default method and deleting a method, each confirmed if needed.
 import type { PaymentMethod } from '@evenfare/shared/contract/payments';
-import { formatPaymentMethod } from '@evenfare/shared/format/paymentMethods';
+import {
+  describeLastMethodRule,
+  formatPaymentMethod,
+} from '@evenfare/shared/format/paymentMethods';
 import { useMutation } from '@tanstack/react-query';
 import { confirmDebtCharge } from '../services/debts.ts';
-import { showPaymentError } from '../services/paymentBanner.ts';
+import {
+  showPaymentBanner,
+  showPaymentError,
+} from '../services/paymentBanner.ts';
 import {
   deletePaymentMethod,
   setDefaultPaymentMethod,
 } from '../services/paymentMethods.ts';
 import { requestConfirmation } from '../stores/confirmationStore.ts';
+import { useCurrentUser } from './useCurrentUser.ts';
+import { useOpenRides } from './useOpenRides.ts';
+import { usePaymentMethods } from './usePaymentMethods.ts';
+
+const NOT_DELETED_TITLE = 'Payment method not deleted';
 
 export function usePaymentMethodActions() {
+  const { methods } = usePaymentMethods();
+  const isOwing = useCurrentUser().owing.length > 0;
+  const hasOpenRide = useOpenRides().rides.length > 0;
   const selection = useMutation({
     mutationFn: setDefaultPaymentMethod,
     onError: error =>
@@ -18,7 +32,7 @@ export function usePaymentMethodActions() {
   });
   const deletion = useMutation({
     mutationFn: deletePaymentMethod,
-    onError: error => showPaymentError('Payment method not deleted', error),
+    onError: error => showPaymentError(NOT_DELETED_TITLE, error),
   });
 
   async function selectMethod(method: PaymentMethod): Promise<void> {
@@ -28,6 +42,11 @@ export function usePaymentMethodActions() {
   }
 
   async function deleteMethod(method: PaymentMethod): Promise<void> {
+    if (methods?.length === 1 && (isOwing || hasOpenRide)) {
+      const detail = describeLastMethodRule(isOwing);
+      showPaymentBanner({ title: NOT_DELETED_TITLE, detail, tone: 'caution' });
+      return;
+    }
     const isConfirmed = await requestConfirmation({
       title: `Delete ${formatPaymentMethod(method)}?`,
       message:

@@ -1,16 +1,21 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { getErrorMessage } from '../services/api/apiErrors.ts';
 import {
   tripHistoryQuery,
   truncateTripHistory,
 } from '../services/tripHistory.ts';
+import { showBanner } from '../stores/bannerStore.ts';
 import { useRideStore } from '../stores/rideStore.ts';
 
 /** Past trips, newest first. `rides` is undefined until the first page has loaded. */
 export function useTripHistory() {
   const query = useInfiniteQuery(tripHistoryQuery);
   const ridesById = useRideStore(state => state.ridesById);
-  useEffect(() => truncateTripHistory, []);
+  useEffect(() => {
+    // On leaving, so that the next visit refetches one page.
+    return () => truncateTripHistory();
+  }, []);
 
   // A trip that was rated or paid since its page loaded is newer in the ride store.
   const rides = useMemo(
@@ -29,8 +34,14 @@ export function useTripHistory() {
   const refresh = useMutation({
     mutationFn: () => {
       truncateTripHistory();
-      return query.refetch();
+      return query.refetch({ throwOnError: true });
     },
+    onError: error =>
+      showBanner({
+        title: 'We couldn’t refresh your trips',
+        detail: getErrorMessage(error),
+        tone: 'danger',
+      }),
   });
 
   return {

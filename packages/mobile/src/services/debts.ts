@@ -1,8 +1,8 @@
 // Tells the rider before a debt is charged to a method, and how the charge ended.
 import type { User } from '@evenfare/shared/contract/account';
 import type { PaymentMethod } from '@evenfare/shared/contract/payments';
+import { formatMoneyTotal } from '@evenfare/shared/format/money';
 import { formatPaymentMethod } from '@evenfare/shared/format/paymentMethods';
-import { formatDebts } from '../helpers/debts.ts';
 import type { BannerContent } from '../stores/bannerStore.ts';
 import { requestConfirmation } from '../stores/confirmationStore.ts';
 import { useSessionStore } from '../stores/sessionStore.ts';
@@ -23,7 +23,7 @@ export async function confirmDebtCharge(
   const debts = getDebts();
   if (debts.length === 0) return true;
   return requestConfirmation({
-    title: `Pay ${formatDebts(debts)} now?`,
+    title: `Pay ${formatMoneyTotal(debts)} now?`,
     message: `We’ll charge what you owe to ${methodName}, and use it for your next rides.`,
     confirmLabel,
     cancelLabel: 'Not now',
@@ -43,7 +43,7 @@ export async function reportCollection(
   debts: User['owing'],
   method: PaymentMethod
 ): Promise<CollectionResult> {
-  const amount = formatDebts(debts);
+  const amount = formatMoneyTotal(debts);
   const methodName = formatPaymentMethod(method);
   const bannersByResult: Record<CollectionResult, BannerContent> = {
     paid: {
@@ -61,7 +61,10 @@ export async function reportCollection(
       detail: 'You can book again as soon as your bank confirms it.',
     },
   };
-  const result = await fetchCollectionResult(debts);
+  // If the rides cannot be read, the charge has started and its result is unknown.
+  const result = await fetchCollectionResult(debts).catch(
+    () => 'processing' as const
+  );
   showPaymentBanner(bannersByResult[result]);
   return result;
 }

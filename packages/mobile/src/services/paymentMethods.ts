@@ -9,6 +9,7 @@ import { combineCleanups } from '../helpers/combineCleanups.ts';
 import type { SecureForm } from '../ports/secureForm.ts';
 import { usePaymentMethodStore } from '../stores/paymentMethodStore.ts';
 import { refreshCurrentUser, updateProfile } from './account.ts';
+import { getErrorMessage, isDefiniteRefusal } from './api/apiErrors.ts';
 import { callApi } from './api/callApi.ts';
 import { getDebts, reportCollection } from './debts.ts';
 import { showPaymentBanner, showPaymentError } from './paymentBanner.ts';
@@ -43,14 +44,14 @@ async function addPaymentMethod(token: string): Promise<PaymentMethod> {
   });
   await Promise.all([refreshPaymentMethods(), refreshCurrentUser()]);
 
+  const methodName = formatPaymentMethod(method);
   if (debts.length === 0) {
-    showPaymentBanner({
-      title: `${formatPaymentMethod(method)} added`,
-      tone: 'positive',
-    });
+    showPaymentBanner({ title: `${methodName} added`, tone: 'positive' });
   } else if ((await reportCollection(debts, method)) !== 'declined') {
     // Otherwise the next booking would preselect the method that failed.
-    await updateProfile({ defaultPaymentMethodId: method.id });
+    await updateProfile({ defaultPaymentMethodId: method.id }).catch(error =>
+      showPaymentError(`${methodName} was added, but isn’t your default`, error)
+    );
   }
   return method;
 }
@@ -61,7 +62,14 @@ async function handleFormToken(token: string): Promise<void> {
     const lastAddedMethod = await addPaymentMethod(token);
     usePaymentMethodStore.setState({ lastAddedMethod });
   } catch (error) {
-    showPaymentError('We couldn’t finish adding your payment method', error);
+    // Resending the token spares the rider from entering the card again.
+    const canRetry = !isDefiniteRefusal(error);
+    showPaymentBanner({
+      title: 'We couldn’t finish adding your payment method',
+      detail: canRetry ? 'Tap to try again.' : getErrorMessage(error),
+      tone: 'danger',
+      onPress: canRetry ? () => void handleFormToken(token) : undefined,
+    });
   } finally {
     usePaymentMethodStore.setState({ isSaving: false });
   }

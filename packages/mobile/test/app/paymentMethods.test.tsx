@@ -47,6 +47,27 @@ test('a refused token shows the server’s message', async () => {
   expect(await screen.findByText(error.message)).toBeOnTheScreen();
 });
 
+test('a token whose request got no response can be sent again', async () => {
+  const { api, emitFormToken } = await openPaymentMethods();
+  api.setResponse(endpoints.addPaymentMethod, VISA);
+  api.setReachable(false);
+  await act(async () => emitFormToken('form-token'));
+  await screen.findByText('Tap to try again.');
+  api.setReachable(true);
+
+  await pressButton(/Tap to try again/);
+
+  expect(await screen.findByText('Visa •••• 4242 added')).toBeOnTheScreen();
+});
+
+test('deleting the only method is refused at once while owing', async () => {
+  await openPaymentMethods([DEBT]);
+
+  await pressButton('Delete Visa •••• 4242');
+
+  expect(await screen.findByText(/while a trip is unpaid/)).toBeOnTheScreen();
+});
+
 test('with debts, the form opens only after the rider accepts their totals', async () => {
   const { ports } = await openPaymentMethods([
     DEBT,

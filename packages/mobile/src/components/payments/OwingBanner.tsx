@@ -1,6 +1,6 @@
 // States what the rider owes. It renders nothing without a debt.
 import type { User } from '@evenfare/shared/contract/account';
-import { formatDebts } from '../../helpers/debts.ts';
+import { formatMoneyTotal } from '@evenfare/shared/format/money';
 import { Banner } from '../ui/Banner.tsx';
 
 interface OwingBannerProps {
@@ -18,7 +18,7 @@ export function OwingBanner({ debts, onPress }: OwingBannerProps) {
     <Banner
       tone="danger"
       title="Payment failed"
-      detail={`You owe ${formatDebts(debts)}. ${remedy}`}
+      detail={`You owe ${formatMoneyTotal(debts)}. ${remedy}`}
       action={onPress && { label: 'Update payment method', onPress }}
     />
   );

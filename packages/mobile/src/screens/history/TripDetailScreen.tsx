@@ -8,7 +8,7 @@ import { FareBreakdown } from '../../components/payments/FareBreakdown.tsx';
 import { MoneyTimeline } from '../../components/payments/MoneyTimeline.tsx';
 import { OwingBanner } from '../../components/payments/OwingBanner.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
-import { listFailedDebts } from '../../helpers/debts.ts';
+import { listFailedDebts } from '../../helpers/listFailedDebts.ts';
 import { useAreas } from '../../hooks/useAreas.ts';
 import { useEmissionsSummary } from '../../hooks/useEmissionsSummary.ts';
 import { useRide } from '../../hooks/useRide.ts';

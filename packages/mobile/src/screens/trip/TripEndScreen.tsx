@@ -15,7 +15,7 @@ import { ErrorText } from '../../components/ui/ErrorText.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { TextArea } from '../../components/ui/TextArea.tsx';
 import { TextButton } from '../../components/ui/TextButton.tsx';
-import { listFailedDebts } from '../../helpers/debts.ts';
+import { listFailedDebts } from '../../helpers/listFailedDebts.ts';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.ts';
 import { useEmissionsSummary } from '../../hooks/useEmissionsSummary.ts';
 import { useRatingForm } from '../../hooks/useRatingForm.ts';

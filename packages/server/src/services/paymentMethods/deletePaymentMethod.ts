@@ -1,4 +1,5 @@
 import { ApiError } from '@evenfare/shared/contract/errors';
+import { describeLastMethodRule } from '@evenfare/shared/format/paymentMethods';
 import { Op, type Transaction } from 'sequelize';
 import { lockUser } from '../accounts/lockUser.ts';
 import { saveUserChange } from '../accounts/saveUserChange.ts';
@@ -20,17 +21,12 @@ async function assertNoMethodIsNeeded(
     },
     transaction,
   });
-  if (!payment) {
-    return;
+  if (payment) {
+    throw new ApiError(
+      'last_payment_method',
+      describeLastMethodRule(payment.owingCents > 0)
+    );
   }
-  const reason =
-    payment.owingCents > 0
-      ? 'a trip is unpaid'
-      : 'a ride is active or scheduled';
-  throw new ApiError(
-    'last_payment_method',
-    `You can’t delete your only payment method while ${reason}. Add another first.`
-  );
 }
 
 export function deletePaymentMethod(
