@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { GoogleMapView } from '../map/GoogleMapView.tsx';
 
 const mockMap = {
@@ -33,6 +34,9 @@ jest.mock('react-native-maps', () => {
     },
   };
 });
+
+// The prop that each platform's native marker reads its bitmap from.
+const IMAGE_PROP_NAME = { ios: 'icon', android: 'image' }[Platform.OS];
 
 const PICKUP = { lat: 49, lon: -123 };
 const DESTINATION = { lat: 49.05, lon: -123.1 };
@@ -118,7 +122,7 @@ describe('cars', () => {
     updateProps({ cars: [MOVED_CAR] });
     advanceTime(2000);
     const renderedIcons = mockOverlayRender.mock.calls.map(
-      ([props]) => props.icon?.testUri
+      ([props]) => props[IMAGE_PROP_NAME]?.testUri
     );
     expect([...new Set(renderedIcons)]).toEqual([
       expect.stringContaining('car-light'),
@@ -204,7 +208,7 @@ test('each marker uses the image of its kind and scheme', () => {
   });
   const fileNames = screen
     .getAllByTestId('marker')
-    .map(marker => marker.props.icon.testUri.split('/').at(-1));
+    .map(marker => marker.props[IMAGE_PROP_NAME].testUri.split('/').at(-1));
   expect(fileNames).toEqual([
     'rider-dark.png',
     'pickup-dark.png',

@@ -1,4 +1,5 @@
 // The map port on react-native-maps, with Google's map on both platforms.
+import { getMapPalette } from '@evenfare/shared/design/mapPalette';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Camera } from 'react-native-maps';
@@ -79,8 +80,7 @@ export function GoogleMapView(props: MapViewProps) {
       <MapView
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
-        // Until it is ready, the map shows the whole world in Google's colors.
-        style={[StyleSheet.absoluteFill, !isReady && styles.hidden]}
+        style={StyleSheet.absoluteFill}
         customMapStyle={MAP_STYLES[scheme]}
         // Google's own dark mode would otherwise follow the system.
         userInterfaceStyle="light"
@@ -135,8 +135,16 @@ export function GoogleMapView(props: MapViewProps) {
           />
         ))}
       </MapView>
+      {/* Hides the initial world view. The map itself stays opaque, because iOS
+          reports it ready only when it starts to render tiles. */}
+      {!isReady && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: getMapPalette(scheme).land },
+          ]}
+        />
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { opacity: 0 } });

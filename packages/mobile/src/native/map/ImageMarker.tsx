@@ -1,6 +1,7 @@
 // A marker drawn from a bitmap. A marker with child views would be rasterized
 // again on every frame.
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { convertToLatLng } from './convertToLatLng.ts';
 
@@ -26,10 +27,12 @@ export const ImageMarker = memo(function ImageMarker({
   heading,
   label,
 }: ImageMarkerProps) {
+  // Android's native marker has no `icon`, and on iOS `image` adds a child view.
+  const imageProps = Platform.OS === 'ios' ? { icon: image } : { image };
   return (
     <Marker
       coordinate={convertToLatLng({ lat, lon })}
-      icon={image}
+      {...imageProps}
       anchor={CENTER_ANCHOR}
       flat={heading !== undefined}
       rotation={heading}
