@@ -1,9 +1,11 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { refreshCurrentUser } from '../../src/services/account.ts';
 import { createRiderStore } from '../../src/stores/createRiderStore.ts';
 import { buildUser } from '../support/buildUser.ts';
+import { installFakeHardwareBack } from '../support/fakeHardwareBack.ts';
 import {
   advanceTime,
   createFakeBackend,
@@ -181,6 +183,17 @@ describe('after a 401', () => {
   });
 });
 
+it('a dialog that a 401 interrupted stays closed after signing in again', async () => {
+  await launchApp(backend);
+  await navigateTo('Profile');
+  await pressButton('Sign out');
+  await receiveUnauthorized();
+
+  await signInAs(backend.user);
+
+  expect(screen.queryByText('Sign out?')).toBeNull();
+});
+
 describe('a rider store that is created after launch', () => {
   it('starts with its stored state, migrated to the current version', async () => {
     await AsyncStorage.setItem(
@@ -242,5 +255,41 @@ describe('the profile', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Łucja Nguyễn')).toBeOnTheScreen();
+  });
+});
+
+describe('Android’s Back', () => {
+  const pressHardwareBack = installFakeHardwareBack();
+
+  beforeEach(async () => {
+    await launchApp(backend);
+    await navigateTo('EditProfile');
+  });
+
+  it('leaves an unedited form', async () => {
+    await pressHardwareBack();
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  it('asks before discarding an edited name', async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Maya L');
+
+    await pressHardwareBack();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('closes a dialog without confirming it', async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Maya L');
+    await pressHardwareBack();
+
+    // Android sends Back to an open Modal instead of to BackHandler.
+    await act(async () =>
+      fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
+    );
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya L');
   });
 });

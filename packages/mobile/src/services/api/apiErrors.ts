@@ -46,6 +46,18 @@ export function isDefiniteRefusal(error: unknown): boolean {
   );
 }
 
+/**
+ * Whether to resend an idempotent write. A 401 or 429 precedes the lookup of its
+ * key, so it says nothing about an earlier attempt.
+ */
+export function isRetryableWriteError(error: unknown): boolean {
+  return (
+    !isDefiniteRefusal(error) ||
+    hasErrorCode(error, 'unauthenticated') ||
+    hasErrorCode(error, 'rate_limited')
+  );
+}
+
 /** The server's message for one field of a rejected request. */
 export function getFieldError(
   error: unknown,

@@ -12,11 +12,7 @@ import {
   type QueuedMessage,
 } from '../../stores/chatQueueStore.ts';
 import { addReconnectListener } from '../../stores/connectivityStore.ts';
-import {
-  getErrorMessage,
-  hasErrorCode,
-  isDefiniteRefusal,
-} from '../api/apiErrors.ts';
+import { getErrorMessage, isRetryableWriteError } from '../api/apiErrors.ts';
 import { callApi } from '../api/callApi.ts';
 import { getServerNowMs } from '../serverClock.ts';
 import { cacheMessage, createTicket } from './supportQueries.ts';
@@ -38,14 +34,6 @@ function findNextMessage(): QueuedMessage | undefined {
   return useChatQueueStore
     .getState()
     .messages.find(message => message.rejection === null);
-}
-
-function isRetryable(error: unknown): boolean {
-  return (
-    !isDefiniteRefusal(error) ||
-    hasErrorCode(error, 'rate_limited') ||
-    hasErrorCode(error, 'unauthenticated')
-  );
 }
 
 async function createThreadTicket({
@@ -72,7 +60,7 @@ async function deliverMessage(message: QueuedMessage): Promise<void> {
     cacheMessage(storedMessage);
     removeQueuedMessage(message.id);
   } catch (error) {
-    if (isRetryable(error)) throw error;
+    if (isRetryableWriteError(error)) throw error;
     setMessageRejection(message.id, getErrorMessage(error));
   }
 }
