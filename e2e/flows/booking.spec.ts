@@ -211,7 +211,7 @@ test.describe('with the phone in Tokyo', () => {
     await schedulePickup(page, wallClock);
     await getConfirmButton(page).click();
     await expect(page.getByText('5:00 AM', { exact: true })).toBeVisible();
-    await expect(page.getByText(/[67]:00 PM your time/)).toBeVisible();
+    await expect(page.getByText(/[67]:00 PM your time$/)).toBeVisible();
 
     const download = page.waitForEvent('download');
     await getButton(page, 'Add to calendar').click();

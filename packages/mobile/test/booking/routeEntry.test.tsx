@@ -81,6 +81,34 @@ describe('the pickup', () => {
     expect(getMap().props.camera.center).toMatchObject(POSITION);
   });
 
+  it('is withheld while an old position is being replaced', async () => {
+    await openHome(backend);
+    await navigateTo('SavedPlaces');
+    await advanceTime(61_000);
+    backend.ports.location.getCurrentPosition.mockReturnValue(
+      new Promise(() => {})
+    );
+    await pressAndFlush('Back');
+
+    expect(screen.getByLabelText('Pickup: Finding you…')).toBeOnTheScreen();
+  });
+
+  it('is read again when another screen starts a booking', async () => {
+    backend.api.setResponse(endpoints.listSavedPlaces, {
+      items: [{ id: 'saved-2', kind: 'starred', place: PLACES.museum }],
+    });
+    await openHome(backend);
+    await navigateTo('SavedPlaces');
+    const newPosition = { lat: 41.6, lon: -71.4 };
+    setPosition(newPosition);
+    await pressAndFlush('City Museum');
+    await flushQueries();
+
+    expect(listBodies(backend, endpoints.createQuote)).toMatchObject([
+      { pickup: newPosition },
+    ]);
+  });
+
   it('stays put on Vehicle choice while the phone moves', async () => {
     await openVehicleChoice(backend);
     setPosition(PLACES.hotel);

@@ -25,16 +25,18 @@ import { useRouteEditor } from './useRouteEditor.ts';
 export type BookingFlow = ReturnType<typeof useBookingFlow>;
 
 export function useBookingFlow() {
-  const { step, waypoints: draftWaypoints } = useBookingDraftStore();
+  const { step: draftStep, waypoints: draftWaypoints } = useBookingDraftStore();
   const { data: areas } = useAreas();
   const isFocused = useIsFocused();
-  const currentPickup = useCurrentPickup(isFocused && step === 'home');
+  const currentPickup = useCurrentPickup(isFocused && draftStep === 'home');
   const [isEditingPickupOnly, setIsEditingPickupOnly] = useState(false);
 
   const manualPickup = draftWaypoints[PICKUP_INDEX] ?? null;
   const pickup = manualPickup ?? currentPickup.place;
   const waypoints = replaceWaypoint(draftWaypoints, PICKUP_INDEX, pickup);
   const trip = buildTrip(waypoints);
+  // Vehicle choice needs a pickup, which the phone's position may not give.
+  const step = draftStep === 'vehicles' && !trip ? 'route' : draftStep;
   const area = pickup && areas ? findCoveringArea(areas, pickup) : null;
   const schedule = usePickupSchedule(area);
   const editor = useRouteEditor({
@@ -99,8 +101,7 @@ export function useBookingFlow() {
   useHardwareBack(step !== 'home', stepBack);
 
   return {
-    // Vehicle choice needs a pickup, which the phone's position may not give.
-    step: step === 'vehicles' && !trip ? 'route' : step,
+    step,
     trip,
     pickup,
     currentPickup,

@@ -2,17 +2,17 @@
 import type { Coordinate, Place } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { findCoveringArea } from '@evenfare/shared/rules/coverage';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { usePorts } from '../../context/PortsContext.ts';
 import type { LocationResult } from '../../ports/location.ts';
 import { buildReverseGeocodeQuery } from '../../services/places.ts';
+import { buildPositionQuery } from '../../services/position.ts';
 import { useAreas } from '../useAreas.ts';
 
-const LOCATION_TIMEOUT_MS = 8000;
+const COARSE_LOCATION_REFRESH_MS = 5000;
 const LOCATION_REFRESH_MS = 30_000;
 /** A less accurate position could put the car on the wrong block. */
 const MAX_PICKUP_ACCURACY_M = 100;
-const MAX_JITTER_M = 20;
 
 interface CurrentPickup {
   status: 'locating' | 'located' | 'coarse' | 'denied' | 'unavailable';
@@ -21,33 +21,22 @@ interface CurrentPickup {
   place: Place | null;
 }
 
-/** Keeps `previous` if `next` is the same spot and no more precise. */
-function ignoreJitter(
-  previous: LocationResult | undefined,
-  next: LocationResult
-): LocationResult {
-  const isJitter =
-    previous?.status === 'located' &&
-    next.status === 'located' &&
-    next.accuracyM >= previous.accuracyM &&
-    computeDistanceM(previous.coordinate, next.coordinate) <= MAX_JITTER_M;
-  return isJitter ? previous : next;
+function getRefreshIntervalMs(result: LocationResult | null | undefined) {
+  if (result?.status === 'denied') return false;
+  // A phone's first position is often coarse, and improves within seconds.
+  const isCoarse =
+    result?.status === 'located' && result.accuracyM > MAX_PICKUP_ACCURACY_M;
+  return isCoarse ? COARSE_LOCATION_REFRESH_MS : LOCATION_REFRESH_MS;
 }
 
-/** The position is frozen while `isTracking` is false, so a quoted pickup stays put. */
+/** A known position is frozen while `isTracking` is false, so a quoted pickup stays put. */
 export function useCurrentPickup(isTracking: boolean): CurrentPickup {
   const { location } = usePorts();
   const { data: areas } = useAreas();
   const { data: result } = useQuery({
-    queryKey: ['position'],
-    queryFn: async ({ client, queryKey }) =>
-      ignoreJitter(
-        client.getQueryData<LocationResult>(queryKey),
-        await location.getCurrentPosition({ timeoutMs: LOCATION_TIMEOUT_MS })
-      ),
-    enabled: isTracking,
-    refetchInterval: ({ state }) =>
-      state.data?.status !== 'denied' && LOCATION_REFRESH_MS,
+    ...buildPositionQuery(location),
+    enabled: ({ state }) => isTracking || !state.data,
+    refetchInterval: ({ state }) => getRefreshIntervalMs(state.data),
   });
 
   const fix = result?.status === 'located' ? result : null;
@@ -56,7 +45,12 @@ export function useCurrentPickup(isTracking: boolean): CurrentPickup {
   const isOutside = fix && areas && !findCoveringArea(areas, fix.coordinate);
   const address = useQuery({
     ...buildReverseGeocodeQuery(isPrecise && !isOutside ? position : null),
-    placeholderData: isPrecise ? keepPreviousData : undefined,
+    placeholderData: previousPlace =>
+      isPrecise &&
+      previousPlace &&
+      computeDistanceM(previousPlace, fix.coordinate) <= MAX_PICKUP_ACCURACY_M
+        ? previousPlace
+        : undefined,
   });
 
   if (isOutside) {

@@ -6,9 +6,11 @@ import {
   updateBookingDraft,
   useBookingDraftStore,
 } from '../../stores/bookingDraftStore.ts';
+import { useAreas } from '../useAreas.ts';
 
 export function usePickupSchedule(area: Area | null) {
   const { isScheduling, pickupTime } = useBookingDraftStore();
+  const areas = useAreas();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasTime =
     isScheduling &&
@@ -22,6 +24,7 @@ export function usePickupSchedule(area: Area | null) {
     } else {
       // The time is chosen later, once the pickup gives its zone.
       updateBookingDraft({ isScheduling: true });
+      if (!areas.data) void areas.refetch();
     }
   }
 

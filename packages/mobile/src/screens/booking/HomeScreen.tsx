@@ -6,13 +6,20 @@ import { findUtcOffsetMin } from '@evenfare/shared/rules/localTime';
 import { RouteBox } from '../../components/booking/RouteBox.tsx';
 import { RouteSummary } from '../../components/booking/RouteSummary.tsx';
 import type { MapOverlay } from '../../components/map/MapSheetLayout.tsx';
-import { ROUTE_DETENTS, ROUTE_REVIEW_DETENTS, SEARCH_DETENTS, SEARCH_RESULTS_DETENTS } from '../../components/map/sheetDetents.ts';
+import {
+  ROUTE_DETENTS,
+  ROUTE_REVIEW_DETENTS,
+  SEARCH_DETENTS,
+  SEARCH_RESULTS_DETENTS,
+} from '../../components/map/sheetDetents.ts';
 import { Button } from '../../components/ui/Button.tsx';
-import { useBookingFlow, type BookingFlow } from '../../hooks/booking/useBookingFlow.ts';
+import {
+  useBookingFlow,
+  type BookingFlow,
+} from '../../hooks/booking/useBookingFlow.ts';
 import { useCheckout, type Checkout } from '../../hooks/booking/useCheckout.ts';
 import { useNearbyCars } from '../../hooks/booking/useNearbyCars.ts';
 import { useRoutePreview } from '../../hooks/booking/useRoutePreview.ts';
-import { useRideResume } from '../../hooks/useRideResume.ts';
 import { getServerNowMs } from '../../services/serverClock.ts';
 import { HomeContent } from './home/HomeContent.tsx';
 import { HomeControls } from './home/HomeControls.tsx';
@@ -94,7 +101,6 @@ export function HomeScreen() {
   const { step, trip, editor, area, schedule, currentPickup } = flow;
   const cars = useNearbyCars(editor.near);
   const routePreview = useRoutePreview(step === 'route' ? trip : null);
-  useRideResume();
 
   return (
     <>
@@ -103,7 +109,7 @@ export function HomeScreen() {
         overlay={buildOverlay(flow, checkout)}
         routePolyline={(checkout.quote ?? routePreview)?.routePolyline}
         // At the zoom of a whole route, the cars would hide its pickup.
- cars={trip ? undefined : cars}
+        cars={trip ? undefined : cars}
         riderPosition={currentPickup.position}
       />
       {area && schedule.isPickerOpen && (

@@ -14,6 +14,7 @@ import { Screen } from '../../components/ui/Screen.tsx';
 import { SectionLabel } from '../../components/ui/SectionLabel.tsx';
 import { useSavedPlaces } from '../../hooks/booking/useSavedPlaces.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { resetPosition } from '../../services/position.ts';
 import { resetBookingDraft } from '../../stores/bookingDraftStore.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { PendingScreen } from './PendingScreen.tsx';
@@ -30,6 +31,7 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>) {
   }
 
   function bookRideTo(destination: Place) {
+    resetPosition();
     resetBookingDraft({ step: 'vehicles', waypoints: [null, destination] });
     navigation.popTo('Home');
   }

@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen.tsx';
 import { useOpenRides } from '../../hooks/useOpenRides.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { getErrorMessage } from '../../services/api/apiErrors.ts';
+import { resetPosition } from '../../services/position.ts';
 import { resetBookingDraft } from '../../stores/bookingDraftStore.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { ScheduledRideCard } from './scheduled/ScheduledRideCard.tsx';
@@ -20,6 +21,7 @@ export function ScheduledRidesScreen({
   const { rides, isLoading, error, refetch } = useOpenRides();
 
   function handleSchedule() {
+    resetPosition();
     resetBookingDraft({ step: 'route', isScheduling: true });
     navigation.popTo('Home');
   }
