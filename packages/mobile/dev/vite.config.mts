@@ -28,6 +28,8 @@ const workletsPlugin: Plugin = {
         babelrc: false,
         configFile: false,
         sourceMaps: true,
+        // The dependency scan passes our files before their types are removed.
+        parserOpts: { plugins: ['typescript', 'jsx'] },
         plugins: [
           ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
         ],
@@ -83,7 +85,7 @@ export default defineConfig(({ mode }) => {
       },
     },
     worker: { format: 'es' },
-    server: listenOptions,
+    server: { ...listenOptions, warmup: { clientFiles: pages } },
     preview: listenOptions,
     build: {
       // The build is only served on loopback, so its size does not matter.

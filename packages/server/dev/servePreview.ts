@@ -12,4 +12,5 @@ const server = await createServer({
   clearScreen: false,
 });
 await server.listen();
+await server.waitForRequestsIdle();
 process.send?.('listening');

@@ -25,13 +25,13 @@ export function DevConsole() {
             <SignInPanel snapshot={snapshot} />
             <OperationsPanel snapshot={snapshot} />
             <DevicePanel />
-            <OutboxPanel snapshot={snapshot} />
           </div>
           <div>
             <DriversPanel snapshot={snapshot} />
             <ClockPanel snapshot={snapshot} />
             <RidesPanel snapshot={snapshot} />
             <SupportPanel snapshot={snapshot} />
+            <OutboxPanel snapshot={snapshot} />
           </div>
         </div>
       )}
