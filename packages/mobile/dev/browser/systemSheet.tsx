@@ -1,4 +1,4 @@
-// A modal sheet that stands in for a screen of the phone's operating system.
+// A modal sheet that simulates a screen of the phone's operating system.
 import type { ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';

@@ -1,4 +1,4 @@
-// The account hub: links to the rider's records, then their settings.
+// Links to the rider's records, then their settings.
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
