@@ -144,6 +144,16 @@ test('a promise and a late estimate in one batch send the late notice', async ()
   expect(notice.rideId).toBe(ride.id);
 });
 
+test('the earliest estimate of a batch is the promised one, in any order', async () => {
+  const { rider, ride } =
+    await scenarios.createRiderWithRide('driver_assigned');
+  await postReports([
+    buildReport(ride, { etaS: 400 }),
+    buildReport(ride, { etaS: 60, at: server.clock.getInstantAfter(-1) }),
+  ]);
+  expect(await scenarios.listNoticeKinds(rider)).toContain('late');
+});
+
 test('a revoked link receives no further position', async () => {
   const { rider, ride, riderSocket, followerSocket } = await startTrackedRide();
   await rider.api.delete(`/rides/${ride.id}/share`).expect(204);

@@ -42,7 +42,10 @@ export async function reportLocations(
     const timing = timingByReport.get(report);
     return timing && classifyArrivalEstimate(timing, report) !== null;
   });
-  // Sequential within a ride: its first estimate is the one that was promised.
+  // In time order within a ride: its first estimate is the one that was promised.
+  significantReports.sort(
+    (first, second) => Date.parse(first.at) - Date.parse(second.at)
+  );
   const rideIds = new Set(significantReports.map(report => report.rideId));
   await pMap(
     rideIds,
