@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { settleDueRides } from '../../src/services/payments/settleDueRides.ts';
 import {
   DAY_S,
   declineRequest,
@@ -68,6 +69,15 @@ test('moving the pickup past the expiry schedules a renewal', async () => {
     'authorize',
     'release',
   ]);
+});
+
+test('a hold is not renewed for a ride that timed out during downtime', async () => {
+  const { ride } = await scheduleRide('tok_short_hold', 5 * DAY_S);
+  server.clock.advance(6 * DAY_S);
+
+  await settleDueRides(server.context);
+
+  expect(await listOperations(ride)).toEqual(['authorize', 'release']);
 });
 
 describe('a declined renewal', () => {

@@ -2,6 +2,7 @@
 // work left by a server that stopped.
 import pMap from 'p-map';
 import type { ServiceContext } from '../context.ts';
+import { applyDueDeadlines } from '../rides/applyDueDeadlines.ts';
 import { lockRide } from '../rides/lockRide.ts';
 import { scheduleSettlement } from './scheduleSettlement.ts';
 import { settleRideWithin } from './settleRide.ts';
@@ -33,6 +34,8 @@ export async function resumeSettlement(
   try {
     await context.db.sequelize.transaction(async transaction => {
       const ride = await lockRide(context, { id: rideId }, transaction);
+      // After downtime, the ride whose hold is due for renewal may be over.
+      await applyDueDeadlines(context, ride, transaction);
       await scheduleSettlement(context, ride, transaction);
     });
     await settleRideWithin(context, rideId, RIDE_TIMEOUT_MS);
