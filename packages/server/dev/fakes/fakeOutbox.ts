@@ -6,72 +6,62 @@ import { createFakeTables } from './fakeStore.ts';
 
 export interface OutboxEntry {
   channel: 'mail' | 'sms' | 'push';
-  /** The normalised contact. A push message is stored under its device token. */
+  /** The normalised contact, or the device token that the list was filtered by. */
   to: string;
   text: string;
-  push?: PushMessage | null;
+  push: PushMessage | null;
 }
 
-const LIST_ENTRIES_SQL = `
-  WITH device_contacts AS NOT MATERIALIZED (
-    SELECT token, auth_subject AS contact
-    FROM devices JOIN users ON users.id = user_id
-  )
-  SELECT channel, coalesce($1, contact, recipient) AS "to", text, push
-  FROM fakes.outbox LEFT JOIN device_contacts ON token = recipient
-  WHERE $1 IS NULL OR recipient = ANY(
-    ARRAY(SELECT token FROM device_contacts WHERE contact = $1) || $1
-  )
-  ORDER BY id DESC LIMIT 200`;
+const DDL = `
+  CREATE TABLE IF NOT EXISTS fakes.outbox_entries (
+    id serial PRIMARY KEY,
+    channel text, contact text, device_token text, text text, push jsonb
+  );
+  CREATE INDEX IF NOT EXISTS outbox_contact ON fakes.outbox_entries (contact);
+  CREATE INDEX IF NOT EXISTS outbox_device ON fakes.outbox_entries (device_token)`;
 
 export async function createFakeOutbox(store: pg.Pool) {
-  await createFakeTables(
-    store,
-    `CREATE TABLE IF NOT EXISTS fakes.outbox (
-       id serial PRIMARY KEY, channel text, recipient text, text text, push jsonb
-     );
-     CREATE INDEX IF NOT EXISTS outbox_recipient ON fakes.outbox (recipient)`
-  );
+  await createFakeTables(store, DDL);
 
-  async function recordEntry({
-    channel,
-    to,
-    text,
-    push,
-  }: OutboxEntry): Promise<void> {
+  async function recordText(
+    channel: 'mail' | 'sms',
+    { to, text }: { to: string; text: string }
+  ): Promise<void> {
     await store.query(
-      'INSERT INTO fakes.outbox (channel, recipient, text, push) VALUES ($1, $2, $3, $4)',
-      [channel, to, text, push]
+      'INSERT INTO fakes.outbox_entries (channel, contact, text) VALUES ($1, $2, $3)',
+      [channel, to, text]
     );
   }
 
-  /**
-   * Returns the latest 200 entries, newest first. `recipient` is a device token,
-   * or a contact, which includes the push messages to that rider's devices.
-   */
+  async function recordPush(
+    deviceToken: string,
+    push: PushMessage
+  ): Promise<void> {
+    await store.query(
+      `INSERT INTO fakes.outbox_entries (channel, device_token, text, push, contact)
+       VALUES ('push', $1, $2, $3, (
+         SELECT auth_subject FROM devices JOIN users ON users.id = user_id WHERE token = $1
+       ))`,
+      [deviceToken, push.text, push]
+    );
+  }
+
+  /** Returns the latest 200 entries for a contact or a device token, newest first. */
   async function listEntries(recipient?: string): Promise<OutboxEntry[]> {
-    const { rows } = await store.query<OutboxEntry>(LIST_ENTRIES_SQL, [
-      recipient,
-    ]);
+    const { rows } = await store.query<OutboxEntry>(
+      `SELECT channel, coalesce($1, contact, device_token) AS "to", text, push
+       FROM fakes.outbox_entries
+       WHERE $1 IS NULL OR $1 IN (contact, device_token)
+       ORDER BY id DESC LIMIT 200`,
+      [recipient]
+    );
     return rows;
   }
 
   const senders: Omit<Providers, 'payments'> = {
-    mail: {
-      sendMail: ({ to, text }) => recordEntry({ channel: 'mail', to, text }),
-    },
-    sms: {
-      sendSms: ({ to, text }) => recordEntry({ channel: 'sms', to, text }),
-    },
-    push: {
-      sendPush: (device, push) =>
-        recordEntry({
-          channel: 'push',
-          to: device.token,
-          text: push.text,
-          push,
-        }),
-    },
+    mail: { sendMail: mail => recordText('mail', mail) },
+    sms: { sendSms: sms => recordText('sms', sms) },
+    push: { sendPush: (device, push) => recordPush(device.token, push) },
   };
   return { senders, listEntries };
 }

@@ -14,7 +14,7 @@ export async function resetDevData(
   await updateCatalog(db, async transaction => {
     await endSessions(context, {}, transaction);
     await db.sequelize.query(
-      'TRUNCATE users, sign_in_challenges, rate_limit_events, fakes.outbox CASCADE',
+      'TRUNCATE users, sign_in_challenges, rate_limit_events, fakes.outbox_entries CASCADE',
       { transaction }
     );
     await db.ServiceArea.update(
