@@ -14,7 +14,7 @@ export const tripHistoryQuery = infiniteQueryOptions({
   queryKey: ['tripHistory'],
   queryFn: ({ pageParam, signal }) =>
     callApi(rideEndpoints.listRides, {
-      query: { scope: 'past', cursor: pageParam },
+      query: { scope: 'past', order: 'trip', cursor: pageParam },
       signal,
     }),
   initialPageParam: undefined as string | undefined,

@@ -265,6 +265,22 @@ describe('the list of rides', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
+  test('in trip order starts with a later trip that was booked earlier', async () => {
+    const rider = await createPayingRider();
+    const laterTrip = await createRideInStatus(rider, 'scheduled');
+    const earlierTrip = await createRideInStatus(rider, 'completed');
+    await advanceClockToPickup(laterTrip);
+    const query = { scope: 'past', order: 'trip' };
+
+    expect(await listRideIds(rider, query)).toEqual([
+      laterTrip.id,
+      earlierTrip.id,
+    ]);
+    expect(
+      await listRideIds(rider, { ...query, cursor: laterTrip.id })
+    ).toEqual([earlierTrip.id]);
+  });
+
   test('refuses an unknown cursor', async () => {
     const rider = await server.createRider();
     expect(await getErrorCode(rider.api.get('/rides?cursor=page-2'))).toBe(

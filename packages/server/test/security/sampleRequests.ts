@@ -193,7 +193,7 @@ function buildGeneralRequests({ shareToken, liveRide }) {
     listSavedPlaces: {},
     savePlace: { body: { kind: 'work', place: destination } },
     getBookingSuggestions: {},
-    listRides: { query: { scope: 'past', cursor: liveRide.id } },
+    listRides: { query: { scope: 'past', order: 'trip', cursor: liveRide.id } },
     exportRides: { query: { from: '2027-01-01', to: '2027-12-31' } },
     getEmissionsSummary: {},
     createPaymentForm: { body: { returnUrl: 'evenfare://payment-form' } },

@@ -70,6 +70,9 @@ export const rideEndpoints = {
     summary: 'List rides, newest first',
     query: z.object({
       scope: createOptionalQuerySchema(z.enum(['open', 'past'])),
+      order: createOptionalQuerySchema(z.enum(['booking', 'trip'])).describe(
+        'Sorts by the time of booking (the default) or of the trip'
+      ),
       cursor: cursorSchema,
     }),
     status: 200,

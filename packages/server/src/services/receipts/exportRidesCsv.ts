@@ -11,12 +11,13 @@ import {
   summarizeRideCharges,
 } from '@evenfare/shared/rules/rideCharges';
 import { stringify } from 'csv-stringify/sync';
-import { col, fn, Op, where } from 'sequelize';
+import { fn, Op, where } from 'sequelize';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import { getUtcOffsetMin } from '../areas/utcOffsets.ts';
 import type { ServiceContext } from '../context.ts';
 import { createInvalidFieldError } from '../errors.ts';
 import { loadRidePaymentStates } from '../payments/loadRidePaymentStates.ts';
+import { TRIP_INSTANT_COLUMN } from '../rides/tripInstantColumn.ts';
 import { buildReceiptNumber } from './receiptNumber.ts';
 
 const DAY_S = 86_400;
@@ -58,12 +59,6 @@ function findRidesNear(
   userId: string,
   { from, to }: DateRange
 ): Promise<RideAttributes[]> {
-  const tripInstant = fn(
-    'coalesce',
-    col('started_at'),
-    col('scheduled_for'),
-    col('created_at')
-  );
   const epochRange = [
     Date.parse(from) / 1000 - DAY_S,
     Date.parse(to) / 1000 + 2 * DAY_S,
@@ -73,11 +68,11 @@ function findRidesNear(
     where: {
       userId,
       [Op.or]: [{ status: 'completed' }, { finalFareCents: { [Op.gt]: 0 } }],
-      [Op.and]: where(fn('date_part', 'epoch', tripInstant), {
+      [Op.and]: where(fn('date_part', 'epoch', TRIP_INSTANT_COLUMN), {
         [Op.between]: epochRange,
       }),
     },
-    order: [tripInstant, 'sequence'],
+    order: [TRIP_INSTANT_COLUMN, 'sequence'],
     raw: true,
   });
 }

@@ -1,10 +1,12 @@
 // Reads single rides and pages of rides, for riders and for operations.
 import { uuidSchema } from '@evenfare/shared/contract/primitives';
 import type { RideStatus } from '@evenfare/shared/contract/ride';
-import { Op, type WhereAttributeHash } from 'sequelize';
+import { getTripInstant } from '@evenfare/shared/rules/rideCharges';
+import { col, fn, Op, Sequelize, type WhereAttributeHash } from 'sequelize';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { createInvalidFieldError, createNotFoundError } from '../errors.ts';
+import { TRIP_INSTANT_COLUMN } from './tripInstantColumn.ts';
 
 const RIDER_PAGE_SIZE = 20;
 const OPS_PAGE_SIZE = 50;
@@ -17,6 +19,22 @@ const FILTER_BY_SCOPE = {
   open: { endedAt: null },
   past: { endedAt: { [Op.ne]: null } },
 } satisfies Record<string, RideFilter>;
+
+const SORT_KEY_BY_ORDER = {
+  booking: {
+    columns: [col('sequence')],
+    getValues: (ride: RideAttributes) => [ride.sequence],
+  },
+  trip: {
+    columns: [TRIP_INSTANT_COLUMN, col('sequence')],
+    getValues: (ride: RideAttributes) => [getTripInstant(ride), ride.sequence],
+  },
+};
+
+interface PageQuery {
+  order?: keyof typeof SORT_KEY_BY_ORDER;
+  cursor?: string;
+}
 
 /** Identifies a ride on behalf of a rider. Another rider's is `not_found`. */
 export type OwnRideKey = Pick<RideAttributes, 'id' | 'userId'>;
@@ -39,31 +57,33 @@ function getRide(
 
 // A cursor is the id of a page's last ride. The sequence number would disclose
 // the service's booking volume.
-async function getCursorFilter(
+async function getCursorRide(
   { db }: ServiceContext,
-  cursor: string | undefined
-): Promise<RideFilter> {
-  if (cursor === undefined) {
-    return {};
-  }
+  cursor: string
+): Promise<RideAttributes> {
   const lastRide = uuidSchema.safeParse(cursor).success
-    ? await db.Ride.findByPk(cursor, { attributes: ['sequence'], raw: true })
+    ? await db.Ride.findByPk(cursor, { raw: true })
     : null;
   if (!lastRide) {
     throw createInvalidFieldError('cursor', 'That page doesn’t exist.');
   }
-  return { sequence: { [Op.lt]: lastRide.sequence } };
+  return lastRide;
 }
 
 async function loadPage(
   context: ServiceContext,
   filter: RideFilter,
-  cursor: string | undefined,
+  { order = 'booking', cursor }: PageQuery,
   pageSize: number
 ): Promise<RidePage> {
+  const { columns, getValues } = SORT_KEY_BY_ORDER[order];
+  const lastValues = cursor && getValues(await getCursorRide(context, cursor));
+  const cursorFilter = lastValues
+    ? Sequelize.where(fn('ROW', ...columns), Op.lt, fn('ROW', ...lastValues))
+    : {};
   const rows = await context.db.Ride.findAll({
-    where: { ...filter, ...(await getCursorFilter(context, cursor)) },
-    order: [['sequence', 'DESC']],
+    where: { [Op.and]: [filter, cursorFilter] },
+    order: columns.map(column => [column, 'DESC']),
     limit: pageSize + 1,
     raw: true,
   });
@@ -82,12 +102,12 @@ export function getOwnRide(
 export function listOwnRides(
   context: ServiceContext,
   userId: string,
-  { scope, cursor }: { scope?: keyof typeof FILTER_BY_SCOPE; cursor?: string }
+  { scope, ...pageQuery }: PageQuery & { scope?: keyof typeof FILTER_BY_SCOPE }
 ): Promise<RidePage> {
   return loadPage(
     context,
     { userId, isDiscarded: false, ...(scope && FILTER_BY_SCOPE[scope]) },
-    cursor,
+    pageQuery,
     RIDER_PAGE_SIZE
   );
 }
@@ -113,7 +133,7 @@ export function listOpsRides(
   return loadPage(
     context,
     { ...OPS_FILTER, ...(status && { status }) },
-    cursor,
+    { cursor },
     OPS_PAGE_SIZE
   );
 }
