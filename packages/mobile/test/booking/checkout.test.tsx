@@ -105,6 +105,19 @@ describe('vehicle choice', () => {
     ).toBeDisabled();
   });
 
+  it('opens Payment methods from the payment row while money is owed', async () => {
+    backend = createBookingBackend({
+      owing: [{ rideId: 'ride-1', amountCents: 900, currency: 'USD' }],
+    });
+    await openVehicleChoice(backend);
+
+    await pressAndFlush(/^Pay with/);
+
+    expect(
+      screen.getByRole('button', { name: /^Try Visa .* again$/ })
+    ).toBeOnTheScreen();
+  });
+
   it('disables Confirm while offline', async () => {
     await openVehicleChoice(backend);
     backend.api.setReachable(false);

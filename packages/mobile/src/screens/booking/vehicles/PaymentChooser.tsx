@@ -1,5 +1,6 @@
 // Shows and changes the method for this ride, or asks for a first one.
 import type { PaymentMethod } from '@evenfare/shared/contract/payments';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,12 +11,15 @@ import { ModalSheet } from '../../../components/ui/ModalSheet.tsx';
 import { TextButton } from '../../../components/ui/TextButton.tsx';
 import type { Checkout } from '../../../hooks/booking/useCheckout.ts';
 import { useAddPaymentMethod } from '../../../hooks/useAddPaymentMethod.ts';
+import { useCurrentUser } from '../../../hooks/useCurrentUser.ts';
 import { usePaymentMethods } from '../../../hooks/usePaymentMethods.ts';
 import { updateBookingDraft } from '../../../stores/bookingDraftStore.ts';
 import { createStylesHook } from '../../../theme/createStylesHook.ts';
 
 export function PaymentChooser({ checkout }: { checkout: Checkout }) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const { owing } = useCurrentUser();
   const [isOpen, setIsOpen] = useState(false);
   const { methods, error, refetch } = usePaymentMethods();
   const { addPaymentMethod, isAdding } = useAddPaymentMethod(selectMethod);
@@ -24,6 +28,12 @@ export function PaymentChooser({ checkout }: { checkout: Checkout }) {
   function selectMethod({ id }: PaymentMethod) {
     updateBookingDraft({ paymentMethodId: id });
     setIsOpen(false);
+  }
+
+  // Only Payment methods can pay a debt. Choosing a method here would not.
+  function handleOpen() {
+    if (owing.length > 0) navigation.navigate('PaymentMethods');
+    else setIsOpen(true);
   }
 
   function handleAdd() {
@@ -54,7 +64,7 @@ export function PaymentChooser({ checkout }: { checkout: Checkout }) {
       <PaymentButton
         method={paymentMethod}
         isDisabled={isSubmitting}
-        onPress={() => setIsOpen(true)}
+        onPress={handleOpen}
       />
       <ModalSheet
         isOpen={isOpen}
