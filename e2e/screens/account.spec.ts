@@ -117,6 +117,8 @@ test('a blocked rider can still reach a ride that has a driver', async ({
   });
   await markNoticesRead(rider);
   await openApp(page, { ...rider, user });
+  await expect(page.getByRole('button', { name: 'Safety' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
   await checkScreen('blocked');
 
   await page.getByRole('button', { name: 'Your current ride' }).click();

@@ -15,6 +15,7 @@ import {
   OUTSIDE_COORDINATE,
   selectSearchResult,
 } from '../pages/booking.ts';
+import { dismissBanners } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
@@ -137,7 +138,8 @@ test.describe('from another time zone', () => {
     await getButton(page, 'Profile').click();
     await getButton(page, /^Scheduled rides/).click();
     await rides.sendEvent(lateRide, 'late');
-    await getButton(page, 'Dismiss').click();
+    await expect(getButton(page, 'Cancel for free')).toBeVisible();
+    await dismissBanners(page);
     await checkScreen('scheduled-rides');
 
     await getButton(page, 'Edit').last().click();

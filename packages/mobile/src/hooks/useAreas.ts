@@ -13,3 +13,8 @@ export function useAreas() {
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 }
+
+/** `undefined` until the areas have loaded, and for an area that has closed. */
+export function useArea(areaId: string | undefined) {
+  return useAreas().data?.find(({ id }) => id === areaId);
+}

@@ -1,9 +1,8 @@
 import { accountEndpoints } from '@evenfare/shared/contract/account';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { usePorts } from '../context/PortsContext.ts';
-import { getErrorMessage } from '../services/api/apiErrors.ts';
 import { callApi } from '../services/api/callApi.ts';
-import { showBanner } from '../stores/bannerStore.ts';
+import { showErrorBanner } from '../services/errorBanner.ts';
 
 type LegalPage = 'privacyPolicyUrl' | 'termsUrl';
 
@@ -18,11 +17,6 @@ export function useOpenLegalPage(): (page: LegalPage) => void {
       });
       await links.openUrl(urls[page]);
     },
-    onError: error =>
-      showBanner({
-        title: 'We couldn’t open that page',
-        detail: getErrorMessage(error),
-        tone: 'danger',
-      }),
+    onError: error => showErrorBanner('We couldn’t open that page', error),
   }).mutate;
 }

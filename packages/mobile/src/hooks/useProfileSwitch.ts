@@ -4,8 +4,7 @@ import type {
 } from '@evenfare/shared/contract/account';
 import { useMutation } from '@tanstack/react-query';
 import { updateProfile } from '../services/account.ts';
-import { getErrorMessage } from '../services/api/apiErrors.ts';
-import { showBanner } from '../stores/bannerStore.ts';
+import { showErrorBanner } from '../services/errorBanner.ts';
 import { useCurrentUser } from './useCurrentUser.ts';
 
 /** The props of a switch that moves at once, and moves back if saving fails. */
@@ -17,12 +16,7 @@ export function useProfileSwitch(
     // Mutations with one scope run in order, so the last tap wins.
     scope: { id: 'profile' },
     mutationFn: (value: boolean) => updateProfile(buildUpdate(value)),
-    onError: error =>
-      showBanner({
-        title: 'Your change wasn’t saved',
-        detail: getErrorMessage(error),
-        tone: 'danger',
-      }),
+    onError: error => showErrorBanner('Your change wasn’t saved', error),
   });
   return {
     value: update.isPending ? update.variables : savedValue,

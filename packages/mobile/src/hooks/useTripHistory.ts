@@ -1,11 +1,10 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { getErrorMessage } from '../services/api/apiErrors.ts';
+import { showErrorBanner } from '../services/errorBanner.ts';
 import {
   tripHistoryQuery,
   truncateTripHistory,
 } from '../services/tripHistory.ts';
-import { showBanner } from '../stores/bannerStore.ts';
 import { useRideStore } from '../stores/rideStore.ts';
 
 /** Past trips, newest first. `rides` is undefined until the first page has loaded. */
@@ -36,12 +35,7 @@ export function useTripHistory() {
       truncateTripHistory();
       return query.refetch({ throwOnError: true });
     },
-    onError: error =>
-      showBanner({
-        title: 'We couldn’t refresh your trips',
-        detail: getErrorMessage(error),
-        tone: 'danger',
-      }),
+    onError: error => showErrorBanner('We couldn’t refresh your trips', error),
   });
 
   return {

@@ -10,19 +10,10 @@ import {
   type PendingBooking,
 } from '../stores/pendingBookingStore.ts';
 import { cacheRide } from '../stores/rideStore.ts';
-import { hasErrorCode, isDefiniteRefusal } from './api/apiErrors.ts';
+import { isRetryableWriteError } from './api/apiErrors.ts';
 import { callApi } from './api/callApi.ts';
 import { queryClient } from './queryClient.ts';
 import { bookingSuggestionsQuery } from './savedPlaces.ts';
-
-/** A 401 or 429 precedes the key's lookup, so an earlier attempt may have booked. */
-export function isBookingRefused(error: unknown): boolean {
-  return (
-    isDefiniteRefusal(error) &&
-    !hasErrorCode(error, 'unauthenticated') &&
-    !hasErrorCode(error, 'rate_limited')
-  );
-}
 
 /** `pendingBooking` is on disk before the request, and until its outcome is known. */
 export async function sendPendingBooking(
@@ -39,7 +30,7 @@ export async function sendPendingBooking(
     await usePendingBookingStore.setState({ pendingBooking: null });
     return ride;
   } catch (error) {
-    if (isBookingRefused(error)) {
+    if (!isRetryableWriteError(error)) {
       await usePendingBookingStore.setState({ pendingBooking: null });
     }
     throw error;

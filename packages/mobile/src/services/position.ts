@@ -9,7 +9,7 @@ const LOCATION_TIMEOUT_MS = 8000;
 const MAX_POSITION_AGE_MS = 60_000;
 const MAX_JITTER_M = 20;
 
-/** Keeps `previous` if `next` is the same spot and no more precise. */
+/** Keeps `previous` if `next` is within `MAX_JITTER_M` of it and no more precise. */
 function ignoreJitter(
   previous: LocationResult | null | undefined,
   next: LocationResult

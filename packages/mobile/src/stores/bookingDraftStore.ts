@@ -6,12 +6,12 @@ import { createRiderStore } from './createRiderStore.ts';
 
 export interface BookingDraft {
   step: 'home' | 'route' | 'vehicles';
-  /** A null pickup stands for the phone's current position. */
+  /** A null pickup means the phone's current position. */
   waypoints: Waypoints;
   isScheduling: boolean;
   /** Applies only while the pickup is in the `timeZone` it was chosen in. */
   pickupTime: { scheduledFor: string; timeZone: string } | null;
-  /** The class to list first. null stands for the last booked one. */
+  /** The class to list first. null means the last booked one. */
   preferredVehicleClassId: string | null;
   /** null selects the first class listed. */
   vehicleClassId: string | null;

@@ -1,12 +1,12 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildAssignedRide,
   buildRide,
   getInstantAfter,
 } from '../support/buildRide.ts';
 import { FakeHttpError } from '../support/fakeApi.ts';
+import { installFakeHardwareBack } from '../support/fakeHardwareBack.ts';
 import { advanceTime, navigateTo } from '../support/launchApp.tsx';
 import {
   createBookingBackend,
@@ -109,7 +109,7 @@ describe('the pickup', () => {
     ]);
   });
 
-  it('stays put on Vehicle choice while the phone moves', async () => {
+  it('does not change on Vehicle choice while the phone moves', async () => {
     await openVehicleChoice(backend);
     setPosition(PLACES.hotel);
     await advanceTime(31_000);
@@ -222,33 +222,7 @@ describe('route entry', () => {
 });
 
 describe('Android’s Back', () => {
-  let listeners;
-  let mocks;
-
-  async function pressHardwareBack() {
-    await act(async () =>
-      [...listeners].reverse().some(listener => listener())
-    );
-  }
-
-  beforeEach(() => {
-    listeners = new Set();
-    mocks = [
-      jest.replaceProperty(Platform, 'OS', 'android'),
-      jest
-        .spyOn(BackHandler, 'addEventListener')
-        .mockImplementation((_eventName, listener) => {
-          listeners.add(listener);
-          return { remove: () => listeners.delete(listener) };
-        }),
-    ];
-  });
-
-  afterEach(() => {
-    const [platformMock, backHandlerMock] = mocks;
-    platformMock.restore();
-    backHandlerMock.mockRestore();
-  });
+  const pressHardwareBack = installFakeHardwareBack();
 
   it('steps from Vehicle choice through Route entry to Home', async () => {
     await openVehicleChoice(backend);

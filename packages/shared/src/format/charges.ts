@@ -2,7 +2,7 @@
 import type { PaymentEvent } from '../contract/payments.ts';
 import type { EmissionFactors } from '../rules/emissions.ts';
 import type { ChargeStatus } from '../rules/rideCharges.ts';
-import { formatDate } from './dates.ts';
+import { formatCalendarDate } from './dates.ts';
 import { formatClockTime } from './time.ts';
 
 export const CHARGE_STATUS_LABELS: Record<ChargeStatus, string> = {
@@ -16,7 +16,7 @@ export const CHARGE_STATUS_LABELS: Record<ChargeStatus, string> = {
 
 /** For example "Mar 14, 2027, 5:00 PM". */
 export function formatEventTime({ at, utcOffsetMin }: PaymentEvent): string {
-  return `${formatDate(at, utcOffsetMin)}, ${formatClockTime(at, utcOffsetMin)}`;
+  return `${formatCalendarDate(at, utcOffsetMin)}, ${formatClockTime(at, utcOffsetMin)}`;
 }
 
 export function describeCo2Method(factors: EmissionFactors): string {

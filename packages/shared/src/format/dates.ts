@@ -16,7 +16,10 @@ function applyOffset(instant: Instant, utcOffsetMin: number) {
 }
 
 /** "Mar 14, 2027". */
-export function formatDate(instant: Instant, utcOffsetMin: number): string {
+export function formatCalendarDate(
+  instant: Instant,
+  utcOffsetMin: number
+): string {
   return applyOffset(instant, utcOffsetMin).format('MMM D, YYYY');
 }
 
@@ -42,7 +45,7 @@ function formatDay(
   if (relativeName) return relativeName;
   return day.year() === today.year()
     ? day.format('ddd, MMM D')
-    : formatDate(instant, utcOffsetMin);
+    : formatCalendarDate(instant, utcOffsetMin);
 }
 
 /** "Tomorrow at 5:00 AM". */

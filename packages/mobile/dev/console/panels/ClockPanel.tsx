@@ -1,4 +1,4 @@
-import { formatDate } from '@evenfare/shared/format/dates';
+import { formatCalendarDate } from '@evenfare/shared/format/dates';
 import { formatClockTime } from '@evenfare/shared/format/time';
 import { findUtcOffsetMin } from '@evenfare/shared/rules/localTime';
 import { ActionButton, Panel } from '../controls.tsx';
@@ -21,8 +21,8 @@ export function ClockPanel({ snapshot: { now, areas, areaId } }: PanelProps) {
   return (
     <Panel title="Skip time">
       <p>
-        {formatClockTime(now, utcOffsetMin)}, {formatDate(now, utcOffsetMin)} in{' '}
-        {area?.name}
+        {formatClockTime(now, utcOffsetMin)},{' '}
+        {formatCalendarDate(now, utcOffsetMin)} in {area?.name}
       </p>
       <div className="row">
         {Object.entries(SECONDS_BY_LABEL).map(([label, seconds]) => (

@@ -2,9 +2,8 @@
 import type { PaymentMethod } from '@evenfare/shared/contract/payments';
 import { formatPaymentMethod } from '@evenfare/shared/format/paymentMethods';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { ICONS_BY_PAYMENT_KIND } from '../payments/paymentIcons.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { Touchable } from '../ui/Touchable.tsx';
@@ -29,7 +28,7 @@ export function PaymentButton({
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon icon={method.kind === 'wallet' ? SmartphoneNfc : CreditCard} />
+      <Icon icon={ICONS_BY_PAYMENT_KIND[method.kind]} />
       <AppText variant="control" style={styles.name}>
         {name}
       </AppText>

@@ -1,7 +1,6 @@
-import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
-import { useAppTheme } from '../../theme/useAppTheme.ts';
+import { StarIcon } from '../ui/StarIcon.tsx';
 import { Touchable } from '../ui/Touchable.tsx';
 
 interface StarButtonProps {
@@ -16,7 +15,6 @@ export function StarButton({
   onPress,
 }: StarButtonProps) {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   return (
     <Touchable
       accessibilityRole="checkbox"
@@ -26,11 +24,7 @@ export function StarButton({
       style={styles.button}
     >
       <View aria-hidden>
-        <Star
-          size={20}
-          color={isStarred ? colors.star : colors.outline}
-          fill={isStarred ? colors.star : 'none'}
-        />
+        <StarIcon size={20} isFilled={isStarred} />
       </View>
     </Touchable>
   );

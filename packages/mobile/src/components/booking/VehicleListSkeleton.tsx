@@ -1,4 +1,4 @@
-// Holds the place of the vehicle cards while their fares load.
+// A placeholder for the vehicle cards while their fares load.
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 

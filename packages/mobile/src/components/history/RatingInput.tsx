@@ -1,7 +1,7 @@
 import { formatCount } from '@evenfare/shared/format/measures';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../ui/Touchable.tsx';
-import { STAR_VALUES, StarIcon } from './StarIcon.tsx';
+import { STAR_VALUES, StarIcon } from '../ui/StarIcon.tsx';
 
 interface RatingInputProps {
   /** 0 until the rider chooses. */

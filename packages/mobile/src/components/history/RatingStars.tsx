@@ -1,7 +1,7 @@
 // A rating that has been given.
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../ui/AppText.tsx';
-import { STAR_VALUES, StarIcon } from './StarIcon.tsx';
+import { STAR_VALUES, StarIcon } from '../ui/StarIcon.tsx';
 
 interface RatingStarsProps {
   stars: number;

@@ -1,6 +1,6 @@
 // A past trip's date, outcome, places with their times, and vehicle.
 import type { Ride } from '@evenfare/shared/contract/ride';
-import { formatDate } from '@evenfare/shared/format/dates';
+import { formatCalendarDate } from '@evenfare/shared/format/dates';
 import { formatMoney } from '@evenfare/shared/format/money';
 import { formatClockTime } from '@evenfare/shared/format/time';
 import {
@@ -11,6 +11,7 @@ import { listTripVisits } from '@evenfare/shared/rules/tripVisits';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { VehicleArt } from '../art/VehicleArt.tsx';
+import { buildWaypointEntry } from '../trip/buildWaypointEntry.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { Badge } from '../ui/Badge.tsx';
 import { DetailCard } from '../ui/DetailCard.tsx';
@@ -18,10 +19,8 @@ import { Timeline, type TimelineEntry } from '../ui/Timeline.tsx';
 import { getTripBadge } from './getTripBadge.ts';
 
 function buildPlaceEntries(ride: Ride): TimelineEntry[] {
-  return listTripVisits(ride).map(({ pin, at }, index) => ({
-    marker: pin.kind,
-    stopNumber: index,
-    title: pin.label,
+  return listTripVisits(ride).map(({ pin, at }) => ({
+    ...buildWaypointEntry(pin),
     detail: at ? formatClockTime(at, ride.utcOffsetMin) : undefined,
   }));
 }
@@ -32,7 +31,7 @@ export function TripSummaryCard({ ride }: { ride: Ride }) {
   const { status, totalCents } = summarizeRideCharges(ride);
   return (
     <DetailCard
-      title={formatDate(getTripInstant(ride), ride.utcOffsetMin)}
+      title={formatCalendarDate(getTripInstant(ride), ride.utcOffsetMin)}
       status={<Badge {...getTripBadge(ride)} />}
       figure={
         status === 'not_charged'

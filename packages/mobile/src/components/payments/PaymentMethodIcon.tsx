@@ -1,10 +1,9 @@
 // A card-shaped tile that marks a method as a card or the phone wallet.
 import type { PaymentMethodSummary } from '@evenfare/shared/contract/payments';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import { Icon } from '../ui/Icon.tsx';
+import { ICONS_BY_PAYMENT_KIND } from './paymentIcons.ts';
 
 const CARD_ASPECT_RATIO = 1.45;
 
@@ -20,10 +19,7 @@ export function PaymentMethodIcon({
   const styles = useStyles();
   return (
     <View style={[styles.tile, { height, width: height * CARD_ASPECT_RATIO }]}>
-      <Icon
-        icon={kind === 'wallet' ? SmartphoneNfc : CreditCard}
-        size={height * 0.625}
-      />
+      <Icon icon={ICONS_BY_PAYMENT_KIND[kind]} size={height * 0.625} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { formatRouteLength } from '../booking/formatRouteLength.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { DetailCard } from '../ui/DetailCard.tsx';
 import { Timeline } from '../ui/Timeline.tsx';
+import { buildWaypointEntry } from './buildWaypointEntry.ts';
 
 export function RideRouteCard({ ride }: { ride: Ride }) {
   const { scheduledFor, utcOffsetMin } = ride;
@@ -25,13 +26,7 @@ export function RideRouteCard({ ride }: { ride: Ride }) {
       }
       figure={isOpenStatus(ride.status) ? fare : undefined}
     >
-      <Timeline
-        entries={listTripPins(ride).map(({ kind, label }, index) => ({
-          marker: kind,
-          stopNumber: index,
-          title: label,
-        }))}
-      />
+      <Timeline entries={listTripPins(ride).map(buildWaypointEntry)} />
     </DetailCard>
   );
 }

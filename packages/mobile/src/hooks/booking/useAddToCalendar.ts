@@ -1,9 +1,9 @@
 import { rideEndpoints } from '@evenfare/shared/contract/rideRequests';
 import { useMutation } from '@tanstack/react-query';
 import { usePorts } from '../../context/PortsContext.ts';
-import { getErrorMessage } from '../../services/api/apiErrors.ts';
 import { buildApiUrl } from '../../services/api/httpClient.ts';
 import { runDownload } from '../../services/downloads.ts';
+import { showErrorBanner } from '../../services/errorBanner.ts';
 import { showBanner } from '../../stores/bannerStore.ts';
 
 /** Offers a scheduled ride, with its alarm, to the phone's calendar. */
@@ -26,11 +26,7 @@ export function useAddToCalendar(rideId: string) {
       });
     },
     onError: error =>
-      showBanner({
-        tone: 'danger',
-        title: 'The ride wasn’t added to your calendar',
-        detail: getErrorMessage(error),
-      }),
+      showErrorBanner('The ride wasn’t added to your calendar', error),
   });
   return { addToCalendar: () => mutate(), isAdding: isPending };
 }

@@ -6,13 +6,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { getRideRouteName } from '../../helpers/getRideRouteName.ts';
 import { refreshCurrentUser } from '../../services/account.ts';
-import { getErrorMessage, hasErrorCode } from '../../services/api/apiErrors.ts';
 import {
-  isBookingRefused,
-  sendPendingBooking,
-} from '../../services/bookings.ts';
+  getErrorMessage,
+  hasErrorCode,
+  isRetryableWriteError,
+} from '../../services/api/apiErrors.ts';
+import { sendPendingBooking } from '../../services/bookings.ts';
+import { showErrorBanner } from '../../services/errorBanner.ts';
 import { queryClient } from '../../services/queryClient.ts';
-import { showBanner } from '../../stores/bannerStore.ts';
 import {
   resetBookingDraft,
   useBookingDraftStore,
@@ -46,12 +47,8 @@ export function useBookingSubmission() {
     if (hasErrorCode(error, 'payment_owing')) void refreshCurrentUser();
     if (hasErrorCode(error, 'outside_area')) void refetchAreas();
     const isShownInline = useBookingDraftStore.getState().step === 'vehicles';
-    if (isBookingRefused(error) && !isShownInline) {
-      showBanner({
-        tone: 'danger',
-        title: 'Your ride wasn’t booked',
-        detail: getErrorMessage(error),
-      });
+    if (!isRetryableWriteError(error) && !isShownInline) {
+      showErrorBanner('Your ride wasn’t booked', error);
     }
   }
 

@@ -29,7 +29,7 @@ function getRefreshIntervalMs(result: LocationResult | null | undefined) {
   return isCoarse ? COARSE_LOCATION_REFRESH_MS : LOCATION_REFRESH_MS;
 }
 
-/** A known position is frozen while `isTracking` is false, so a quoted pickup stays put. */
+/** A known position is frozen while `isTracking` is false, so a quoted pickup does not change. */
 export function useCurrentPickup(isTracking: boolean): CurrentPickup {
   const { location } = usePorts();
   const { data: areas } = useAreas();

@@ -2,20 +2,15 @@
 import type { Place } from '@evenfare/shared/contract/places';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { isSamePlace } from '../../helpers/waypoints.ts';
-import { getErrorMessage } from '../../services/api/apiErrors.ts';
+import { showErrorBanner } from '../../services/errorBanner.ts';
 import {
   deleteSavedPlace,
   savedPlacesQuery,
   savePlace,
 } from '../../services/savedPlaces.ts';
-import { showBanner } from '../../stores/bannerStore.ts';
 
 function showSaveError(error: unknown) {
-  showBanner({
-    tone: 'danger',
-    title: 'Your places weren’t updated',
-    detail: getErrorMessage(error),
-  });
+  showErrorBanner('Your places weren’t updated', error);
 }
 
 export function useSavedPlaces() {

@@ -1,5 +1,5 @@
 // Android has no combined picker, so each button opens its own dialog.
-import { formatDate } from '@evenfare/shared/format/dates';
+import { formatCalendarDate } from '@evenfare/shared/format/dates';
 import { formatClockTime } from '@evenfare/shared/format/time';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { View } from 'react-native';
@@ -14,7 +14,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps) {
   const options = buildPickerOptions(props);
   const instant = options.value.toISOString();
   const fields = [
-    { mode: 'date', text: formatDate(instant, 0) },
+    { mode: 'date', text: formatCalendarDate(instant, 0) },
     { mode: 'time', text: formatClockTime(instant, 0) },
   ] as const;
 

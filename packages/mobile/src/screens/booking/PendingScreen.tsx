@@ -1,4 +1,4 @@
-// Stands in for a screen whose data is loading, or failed to load.
+// A placeholder for a screen whose data is loading, or failed to load.
 import { ErrorState } from '../../components/ui/ErrorState.tsx';
 import { LoadingState } from '../../components/ui/LoadingState.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';

@@ -1,7 +1,7 @@
 // One row of History. It is memoized, so a new page renders only its own rows.
 import type { Ride } from '@evenfare/shared/contract/ride';
 import { CHARGE_STATUS_LABELS } from '@evenfare/shared/format/charges';
-import { formatDate } from '@evenfare/shared/format/dates';
+import { formatCalendarDate } from '@evenfare/shared/format/dates';
 import { formatCount } from '@evenfare/shared/format/measures';
 import { formatMoney } from '@evenfare/shared/format/money';
 import { formatClockTime } from '@evenfare/shared/format/time';
@@ -55,7 +55,7 @@ export const PastTripCard = memo(function PastTripCard({
   return (
     <HistoryCard
       art={<VehicleArt bodyStyle={ride.bodyStyle} width={56} />}
-      overline={`${formatDate(instant, utcOffsetMin)} · ${formatClockTime(instant, utcOffsetMin)}`}
+      overline={`${formatCalendarDate(instant, utcOffsetMin)} · ${formatClockTime(instant, utcOffsetMin)}`}
       title={ride.destination.label}
       subtitle={`From ${ride.pickup.label}${stopsSuffix}`}
       value={

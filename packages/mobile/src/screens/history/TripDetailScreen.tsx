@@ -9,7 +9,7 @@ import { MoneyTimeline } from '../../components/payments/MoneyTimeline.tsx';
 import { OwingBanner } from '../../components/payments/OwingBanner.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { listFailedDebts } from '../../helpers/listFailedDebts.ts';
-import { useAreas } from '../../hooks/useAreas.ts';
+import { useArea } from '../../hooks/useAreas.ts';
 import { useEmissionsSummary } from '../../hooks/useEmissionsSummary.ts';
 import { useRide } from '../../hooks/useRide.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -26,7 +26,7 @@ export function TripDetailScreen({
 }: ScreenProps<'TripDetail'>) {
   const styles = useStyles();
   const { ride, error, refetch } = useRide(route.params.rideId);
-  const area = useAreas().data?.find(({ id }) => id === ride?.areaId);
+  const area = useArea(ride?.areaId);
   const emissions = useEmissionsSummary();
 
   if (!ride) {

@@ -7,10 +7,10 @@ import {
 } from '@evenfare/shared/rules/rideTransitions';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout.tsx';
+import { RecenterButton } from '../../components/map/RecenterButton.tsx';
 import {
   ROUTE_DETENTS,
   type SheetDetents,
@@ -114,13 +114,7 @@ export function LiveRideView({ ride, onOpenSafety }: LiveRideViewProps) {
         }
         mapControls={
           !isFollowing && (
-            <IconButton
-              variant="floating"
-              icon={LocateFixed}
-              label="Recentre map"
-              color="accent"
-              onPress={() => setIsFollowing(true)}
-            />
+            <RecenterButton onPress={() => setIsFollowing(true)} />
           )
         }
         footer={footersByPhase[phase]}

@@ -6,9 +6,8 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { TripActionBar } from '../../components/trip/TripActionBar.tsx';
 import { usePorts } from '../../context/PortsContext.ts';
-import { getErrorMessage } from '../../services/api/apiErrors.ts';
+import { showErrorBanner } from '../../services/errorBanner.ts';
 import { shareTrip } from '../../services/tripSharing.ts';
-import { showBanner } from '../../stores/bannerStore.ts';
 
 interface TripActionsProps {
   rideId: string;
@@ -20,12 +19,7 @@ export function TripActions({ rideId, onOpenSafety }: TripActionsProps) {
   const { links } = usePorts();
   const share = useMutation({
     mutationFn: () => shareTrip(rideId, links),
-    onError: error =>
-      showBanner({
-        title: 'We couldn’t share your trip',
-        detail: getErrorMessage(error),
-        tone: 'danger',
-      }),
+    onError: error => showErrorBanner('We couldn’t share your trip', error),
   });
 
   return (

@@ -6,7 +6,7 @@ import { computeFollowBounds } from '@evenfare/shared/tracking/tripCamera';
 import { useMemo } from 'react';
 import { AreaMap } from '../../components/map/AreaMap.tsx';
 import { useApproachRoute } from '../../hooks/useApproachRoute.ts';
-import { useAreas } from '../../hooks/useAreas.ts';
+import { useArea } from '../../hooks/useAreas.ts';
 import { useTrackedTrip } from '../../hooks/useTrackedTrip.ts';
 import type { MapPadding } from '../../ports/mapView.ts';
 
@@ -25,7 +25,7 @@ export function TripMap({
 }: TripMapProps) {
   const trip = useTrackedTrip(ride);
   const { location, legs } = trip;
-  const area = useAreas().data?.find(({ id }) => id === ride.areaId);
+  const area = useArea(ride.areaId);
   const approachRoute = useApproachRoute(ride, location);
   const tripRoute = useMemo(() => legs.flat(), [legs]);
   const pins = useMemo(() => listTripPins(ride), [ride]);

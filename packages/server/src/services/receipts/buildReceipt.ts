@@ -6,7 +6,10 @@ import {
   CHARGE_STATUS_LABELS,
   describeCo2Method,
 } from '@evenfare/shared/format/charges';
-import { formatDate, formatIsoDate } from '@evenfare/shared/format/dates';
+import {
+  formatCalendarDate,
+  formatIsoDate,
+} from '@evenfare/shared/format/dates';
 import {
   formatCo2Mass,
   formatDistance,
@@ -116,7 +119,7 @@ export function buildReceipt(source: ReceiptSource): Receipt {
   return {
     number: buildReceiptNumber(ride.id, isoDate),
     isoDate,
-    date: formatDate(instant, utcOffsetMin),
+    date: formatCalendarDate(instant, utcOffsetMin),
     description:
       ride.status === 'completed'
         ? `Passenger ride · ${formatDistance(ride.distanceM, ride.distanceUnit)}`

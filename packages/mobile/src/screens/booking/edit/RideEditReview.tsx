@@ -10,7 +10,7 @@ import { PickupTimeRow } from '../../../components/booking/PickupTimeRow.tsx';
 import { SheetHeading } from '../../../components/booking/SheetHeading.tsx';
 import { LoadingState } from '../../../components/ui/LoadingState.tsx';
 import type { RideEdit } from '../../../hooks/booking/useRideEdit.ts';
-import { useAreas } from '../../../hooks/useAreas.ts';
+import { useArea } from '../../../hooks/useAreas.ts';
 import { useServerNow } from '../../../hooks/useServerNow.ts';
 import { createStylesHook } from '../../../theme/createStylesHook.ts';
 import { PickupTimeSheet } from '../route/PickupTimeSheet.tsx';
@@ -23,9 +23,8 @@ interface RideEditProps {
 
 function PickupTimeEditor({ ride, edit }: RideEditProps) {
   const nowMs = useServerNow();
-  const { data: areas } = useAreas();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const area = areas?.find(({ id }) => id === ride.areaId);
+  const area = useArea(ride.areaId);
   const { scheduledFor, setScheduledFor } = edit;
   if (!area || scheduledFor === null) return null;
 

@@ -4,7 +4,6 @@ import type { Coordinate } from '@evenfare/shared/contract/places';
 import { parseRoutePolyline } from '@evenfare/shared/geo/routePolyline';
 import { findCoveringArea } from '@evenfare/shared/rules/coverage';
 import { getWaypointRole } from '@evenfare/shared/rules/waypointRoles';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo } from 'react';
 import { AreaMap } from '../../../components/map/AreaMap.tsx';
 import { CenterPin } from '../../../components/map/CenterPin.tsx';
@@ -12,8 +11,8 @@ import {
   MapSheetLayout,
   type MapOverlay,
 } from '../../../components/map/MapSheetLayout.tsx';
+import { RecenterButton } from '../../../components/map/RecenterButton.tsx';
 import { useFollowCamera } from '../../../components/map/useFollowCamera.ts';
-import { IconButton } from '../../../components/ui/IconButton.tsx';
 import type { Waypoints } from '../../../helpers/waypoints.ts';
 import { NEARBY_POLL_INTERVAL_MS } from '../../../hooks/booking/useNearbyCars.ts';
 import type { RouteEditor } from '../../../hooks/booking/useRouteEditor.ts';
@@ -80,14 +79,7 @@ export function RouteMapLayout({
       {...(pinOverlay ?? overlay)}
       mapControls={
         hasPanned &&
-        !isPickingPin && (
-          <IconButton
-            icon={LocateFixed}
-            label="Recentre map"
-            variant="floating"
-            onPress={recenterCamera}
-          />
-        )
+        !isPickingPin && <RecenterButton onPress={recenterCamera} />
       }
       renderMap={padding => (
         <>

@@ -16,6 +16,7 @@ import { ChangeTermsRow } from '../../../components/booking/ChangeTermsRow.tsx';
 import { describePickupTime } from '../../../components/booking/describePickupTime.ts';
 import { formatRouteLength } from '../../../components/booking/formatRouteLength.ts';
 import { InfoRow } from '../../../components/booking/InfoRow.tsx';
+import { buildWaypointEntry } from '../../../components/trip/buildWaypointEntry.ts';
 import { AppText } from '../../../components/ui/AppText.tsx';
 import { Banner } from '../../../components/ui/Banner.tsx';
 import { DetailCard } from '../../../components/ui/DetailCard.tsx';
@@ -40,11 +41,6 @@ export function ScheduledRideDetails({
     ride.utcOffsetMin,
     nowMs
   );
-  const timelineEntries = listTripPins(ride).map(pin => ({
-    ...pin,
-    marker: pin.kind,
-    title: pin.label,
-  }));
 
   return (
     <View style={styles.details}>
@@ -76,7 +72,7 @@ export function ScheduledRideDetails({
         }
         figure={formatMoney(ride.quotedFareCents, ride.currency)}
       >
-        <Timeline entries={timelineEntries} />
+        <Timeline entries={listTripPins(ride).map(buildWaypointEntry)} />
         {ride.pickupNote !== null && (
           <InfoRow icon={MessageSquareText}>{ride.pickupNote}</InfoRow>
         )}
