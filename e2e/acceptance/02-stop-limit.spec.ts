@@ -7,7 +7,10 @@ import {
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
-test('a route with two stops cannot take a third', async ({ page, rider }) => {
+test('2. a route with two stops cannot take a third', async ({
+  page,
+  rider,
+}) => {
   await openApp(page, rider);
   await openVehicleChoice(page);
   await getButton(page, 'Back').click();

@@ -23,7 +23,7 @@ function getFares(page) {
   return getVehicleCards(page).getByText(/^\$\d+\.\d\d$/);
 }
 
-test('fares at a quiet 08:00 equal those in a busy evening', async ({
+test('3. fares at a quiet 08:00 equal those in a busy evening', async ({
   page,
   backend,
   rider,

@@ -8,7 +8,7 @@ import {
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
-test('a pickup outside every area cannot be confirmed until it is changed', async ({
+test('4. a pickup outside every area cannot be confirmed until it is changed', async ({
   page,
   rider,
 }) => {

@@ -7,7 +7,7 @@ import {
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
-test('the picker rejects a pickup 10 minutes from now', async ({
+test('5. the picker rejects a pickup 10 minutes from now', async ({
   page,
   backend,
   rider,
