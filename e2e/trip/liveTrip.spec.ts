@@ -9,6 +9,13 @@ function getVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true });
 }
 
+async function createArrivedRideWithPin(rider, rides) {
+  await rider.callApi(endpoints.updateProfile, { body: { pickupPin: true } });
+  const ride = await rides.bookRide(rider);
+  await rides.advanceRide(ride, 'arrived');
+  return ride;
+}
+
 test('a dropped ride looks for a new driver at the same fare, with no marker', async ({
   page,
   rider,
@@ -148,9 +155,7 @@ test('the driver can start with the PIN that the rider sees', async ({
   rider,
   rides,
 }) => {
-  await rider.callApi(endpoints.updateProfile, { body: { pickupPin: true } });
-  const ride = await rides.bookRide(rider);
-  await rides.advanceRide(ride, 'arrived');
+  const ride = await createArrivedRideWithPin(rider, rides);
   await openLiveTrip(page, rider);
 
   const pin = await page.getByRole('img', { name: /^PIN/ }).textContent();
@@ -164,9 +169,7 @@ test('the driver can start without a PIN once the rider turns it off', async ({
   rider,
   rides,
 }) => {
-  await rider.callApi(endpoints.updateProfile, { body: { pickupPin: true } });
-  const ride = await rides.bookRide(rider);
-  await rides.advanceRide(ride, 'arrived');
+  const ride = await createArrivedRideWithPin(rider, rides);
   await openLiveTrip(page, rider);
   await getButton(page, 'Resize panel').click();
 
