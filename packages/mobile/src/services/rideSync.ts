@@ -7,11 +7,17 @@ import {
   useRideStore,
 } from '../stores/rideStore.ts';
 import { queryClient } from './queryClient.ts';
-import { addFrameListener, subscribeToRide } from './riderSocket.ts';
+import {
+  addFrameListener,
+  isSocketConnected,
+  subscribeToRide,
+} from './riderSocket.ts';
 import { openRidesQuery } from './rides.ts';
 
-/** Finds rides that were booked on another device. */
-function discoverOpenRides() {
+const FALLBACK_POLL_INTERVAL_MS = 10_000;
+
+/** Also finds rides that were booked on another device. */
+function reloadOpenRides() {
   void queryClient.prefetchQuery(openRidesQuery);
 }
 
@@ -35,13 +41,22 @@ export function startRideSync(): () => void {
     }
   }
 
+  // Some networks pass HTTP but block WebSockets.
+  function pollWithoutSocket() {
+    if (unsubscribersByRideId.size > 0 && !isSocketConnected()) {
+      reloadOpenRides();
+    }
+  }
+
   updateSubscriptions();
+  const pollTimer = setInterval(pollWithoutSocket, FALLBACK_POLL_INTERVAL_MS);
   return combineCleanups(
+    () => clearInterval(pollTimer),
     useRideStore.subscribe(updateSubscriptions),
-    addFrameListener('ready', discoverOpenRides),
+    addFrameListener('ready', reloadOpenRides),
     addFrameListener('notice', ({ notice: { rideId } }) => {
       if (rideId && !useRideStore.getState().ridesById[rideId]) {
-        discoverOpenRides();
+        reloadOpenRides();
       }
     }),
     addFrameListener('ride', frame => cacheRide(frame.ride)),

@@ -21,6 +21,10 @@ const subscriberCountsByRideId = new Map<string, number>();
 /** Set only between the `ready` frame and the end of that connection. */
 let authenticatedSocket: ReconnectingSocket | null = null;
 
+export function isSocketConnected(): boolean {
+  return authenticatedSocket !== null;
+}
+
 /** A `ready` frame marks every new connection. Returns the remove function. */
 export function addFrameListener<Type extends RiderFrame['type']>(
   type: Type,

@@ -15,8 +15,8 @@ export function getTripMap() {
   return screen.getByLabelText('Map of your ride');
 }
 
-export async function launchLiveTrip(initialRide) {
-  const backend = createFakeBackend();
+export async function launchLiveTrip(initialRide, user?) {
+  const backend = createFakeBackend(user);
   let ride = initialRide;
   backend.api.setResponse(endpoints.getRide, () => ride);
   backend.api.setResponse(endpoints.listRides, () => ({

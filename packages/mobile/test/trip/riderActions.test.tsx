@@ -7,6 +7,7 @@ import {
   buildRide,
   getInstantAfter,
 } from '../support/buildRide.ts';
+import { buildUser } from '../support/buildUser.ts';
 import { advanceTime, pressButton, restartApp } from '../support/launchApp.tsx';
 import { launchLiveTrip } from './launchLiveTrip.ts';
 
@@ -171,4 +172,12 @@ describe('the Safety sheet', () => {
       params: { kind: 'safety', rideId: ride.id },
     });
   });
+});
+
+it('a blocked rider opens on their live trip, above the blocked screen', async () => {
+  await launchLiveTrip(buildAssignedRide(), buildUser({ status: 'blocked' }));
+
+  await pressButton('Back');
+
+  expect(screen.getByText("Your account can't book rides")).toBeOnTheScreen();
 });

@@ -157,6 +157,16 @@ describe('ride updates', () => {
     expect(getRouteName()).toBe('TripEnd');
   });
 
+  it('reach Trip end on a network that blocks only the socket', async () => {
+    const trip = await launchLiveTrip(buildAssignedRide({ status: 'in_trip' }));
+    trip.socket.setReachable(false);
+    trip.changeRide(COMPLETION);
+
+    await advanceTime(15_000);
+
+    expect(getRouteName()).toBe('TripEnd');
+  });
+
   it('lead from Confirming payment to the confirmation of a scheduled ride', async () => {
     const trip = await launchLiveTrip(
       buildRide({
