@@ -1,7 +1,6 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { act, screen } from '@testing-library/react-native';
 import { buildAssignedRide } from '../support/buildRide.ts';
-import { buildUser } from '../support/buildUser.ts';
 import {
   advanceTime,
   createFakeBackend,
@@ -87,9 +86,15 @@ describe('a stored notice', () => {
 
 describe('a stored progress notice', () => {
   // Home would open the live trip, which shows progress in place of a banner.
-  beforeEach(() => {
-    backend = createFakeBackend(buildUser({ status: 'blocked' }));
+  beforeEach(async () => {
+    await launchApp(backend);
+    await navigateTo('Profile');
   });
+
+  async function reconnectSocket() {
+    await act(async () => backend.socket.dropConnections());
+    await advanceTime(2000);
+  }
 
   it.each([
     ['arrived', 1],
@@ -104,8 +109,7 @@ describe('a stored progress notice', () => {
         items: [buildArrivalNotice(ride)],
       });
 
-      await launchApp(backend);
-      await advanceTime(100);
+      await reconnectSocket();
 
       expect(screen.queryAllByText('Your car is here')).toHaveLength(
         expectedCount
@@ -126,7 +130,7 @@ describe('a stored progress notice', () => {
     backend.api.setResponse(endpoints.getRide, ride);
     backend.api.setResponse(endpoints.listNotices, { items });
 
-    await launchApp(backend);
+    await reconnectSocket();
 
     expect(await screen.findByText('New driver')).toBeOnTheScreen();
     expect(screen.queryByText('Old driver')).toBeNull();
