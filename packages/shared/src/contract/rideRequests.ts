@@ -18,7 +18,7 @@ export const MAX_RATING_COMMENT_LENGTH = 500;
 export const MAX_PICKUP_NOTE_LENGTH = 200;
 export const MAX_MEMO_LENGTH = 200;
 
-export const flightNumberSchema = z
+const flightNumberSchema = z
   .string()
   .max(20)
   .overwrite(text => text.replace(/[\s-]/g, '').toUpperCase())

@@ -13,7 +13,7 @@ import {
 } from './primitives.ts';
 
 export const MAX_DESCRIPTION_LENGTH = 1000;
-export const MAX_MESSAGE_LENGTH = 1000;
+const MAX_MESSAGE_LENGTH = 1000;
 
 export const CATEGORIES_BY_TICKET_KIND = {
   chat: ['other'],

@@ -1,7 +1,7 @@
 /** A `Date` on the server; an ISO string or epoch milliseconds on the phone. */
 export type Instant = Date | string | number;
 
-export function toEpochMs(instant: Instant): number {
+function toEpochMs(instant: Instant): number {
   return new Date(instant).getTime();
 }
 

@@ -27,7 +27,7 @@ export const ASSIGNED_STATUSES: RideStatus[] = [
   'in_trip',
 ];
 
-export const OPEN_STATUSES = [...UNASSIGNED_STATUSES, ...ASSIGNED_STATUSES];
+const OPEN_STATUSES = [...UNASSIGNED_STATUSES, ...ASSIGNED_STATUSES];
 
 export function canTransition(from: RideStatus, to: RideStatus): boolean {
   return NEXT_STATUSES[from].includes(to);
