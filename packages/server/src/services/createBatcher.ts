@@ -1,5 +1,6 @@
 // Group commit: one batch is processed at a time, and the items that arrive
 // meanwhile form the next. An idle batcher adds no delay.
+import type { ServiceContext } from './context.ts';
 
 export type Batcher<Item, Result> = (items: Item[]) => Promise<Result>;
 
@@ -29,5 +30,26 @@ export function createBatcher<Item, Result>(
     }
     openBatch.items.push(...items);
     return openBatch.result;
+  };
+}
+
+/** Wraps a service function so that each server's concurrent calls share a batch. */
+export function batchServiceCalls<Item, Result>(
+  processBatch: (context: ServiceContext, items: Item[]) => Promise<Result>,
+  maxBatchSize: number
+): (context: ServiceContext, items: Item[]) => Promise<Result> {
+  const batchersByContext = new WeakMap<
+    ServiceContext,
+    Batcher<Item, Result>
+  >();
+  return (context, items) => {
+    const addToBatch =
+      batchersByContext.get(context) ??
+      createBatcher(
+        (batch: Item[]) => processBatch(context, batch),
+        maxBatchSize
+      );
+    batchersByContext.set(context, addToBatch);
+    return addToBatch(items);
   };
 }

@@ -1,4 +1,5 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { authenticateRider } from '../../src/services/auth/sessions.ts';
 import { createRideScenarios } from '../support/rideScenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
@@ -133,6 +134,18 @@ describe('after the LISTEN connection is lost', () => {
     await terminateListeners();
     expect(await client.closed).toBe(1008);
   });
+});
+
+test('concurrent authentications share their queries', async () => {
+  const rider = await server.createRider();
+  const querySpy = vi.spyOn(server.context.db.sequelize, 'query');
+  const sessions = await Promise.all(
+    Array.from({ length: 1000 }, () =>
+      authenticateRider(server.context, rider.token)
+    )
+  );
+  expect(sessions.at(-1).userId).toBe(rider.id);
+  expect(querySpy.mock.calls.length).toBeLessThan(20);
 });
 
 describe('limits', () => {

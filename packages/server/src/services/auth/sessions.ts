@@ -3,12 +3,14 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Transaction, WhereOptions } from 'sequelize';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
+import { batchServiceCalls } from '../createBatcher.ts';
 import { createSessionEndedError } from '../errors.ts';
 
 export const SESSION_LIFETIME_MS = 30 * 24 * 3600_000;
 
 // Avoids a write on every request.
 const LAST_USED_RESOLUTION_MS = 60_000;
+const MAX_BATCH_SIZE = 500;
 
 export interface RiderSession {
   sessionId: string;
@@ -28,25 +30,56 @@ export async function createSession(
   return token;
 }
 
-export async function authenticateRider(
+/** Returns the unexpired sessions by token hash, and extends their lifetime. */
+async function renewSessions(
   { db, clock }: ServiceContext,
+  tokenHashes: string[]
+): Promise<Map<string, RiderSession>> {
+  const nowMs = clock.now().getTime();
+  const sessions = await db.selectRows<
+    RiderSession & { tokenHash: string; lastUsedAt: Date }
+  >(
+    `SELECT id AS "sessionId", user_id AS "userId",
+       token_hash AS "tokenHash", last_used_at AS "lastUsedAt"
+     FROM sessions WHERE token_hash = ANY($1) AND last_used_at >= $2`,
+    [tokenHashes, new Date(nowMs - SESSION_LIFETIME_MS)]
+  );
+
+  const staleIds = sessions
+    .filter(
+      ({ lastUsedAt }) => nowMs - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS
+    )
+    .map(({ sessionId }) => sessionId);
+  if (staleIds.length > 0) {
+    // A locked row is being renewed or deleted, and waiting for it could deadlock.
+    await db.selectRows(
+      `UPDATE sessions SET last_used_at = $2 WHERE id IN
+         (SELECT id FROM sessions WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED)`,
+      [staleIds, new Date(nowMs)]
+    );
+  }
+  return new Map(
+    sessions.map(({ tokenHash, sessionId, userId }) => [
+      tokenHash,
+      { sessionId, userId },
+    ])
+  );
+}
+
+// Batched, so that thousands of reconnecting sockets cannot exhaust the pool.
+const renewSessionsInBatch = batchServiceCalls(renewSessions, MAX_BATCH_SIZE);
+
+export async function authenticateRider(
+  context: ServiceContext,
   token: string
 ): Promise<RiderSession> {
-  const now = clock.now();
-  const session = await db.Session.findOne({
-    where: { tokenHash: hash('sha256', token) },
-    raw: true,
-  });
-  const idleMs = session
-    ? now.getTime() - session.lastUsedAt.getTime()
-    : Infinity;
-  if (!session || idleMs > SESSION_LIFETIME_MS) {
+  const tokenHash = hash('sha256', token);
+  const sessionsByTokenHash = await renewSessionsInBatch(context, [tokenHash]);
+  const session = sessionsByTokenHash.get(tokenHash);
+  if (!session) {
     throw createSessionEndedError();
   }
-  if (idleMs > LAST_USED_RESOLUTION_MS) {
-    await db.Session.update({ lastUsedAt: now }, { where: { id: session.id } });
-  }
-  return { sessionId: session.id, userId: session.userId };
+  return session;
 }
 
 /** Deletes the matching sessions with their devices, and closes their sockets. */

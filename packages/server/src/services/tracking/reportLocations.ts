@@ -4,7 +4,7 @@ import { classifyArrivalEstimate } from '@evenfare/shared/rules/lateness';
 import pMap from 'p-map';
 import { acceptedLocationCounter } from '../../metrics.ts';
 import type { ServiceContext } from '../context.ts';
-import { createBatcher } from '../createBatcher.ts';
+import { batchServiceCalls } from '../createBatcher.ts';
 import { recordArrivalEstimate } from '../rides/recordArrivalEstimate.ts';
 import { storeLocations } from './storeLocations.ts';
 
@@ -13,28 +13,15 @@ const MAX_CLOCK_SKEW_MS = 120_000;
 const MAX_BATCH_SIZE = 2000;
 const ESTIMATE_CONCURRENCY = 3;
 
-function createLocationBatcher({ db }: ServiceContext) {
-  return createBatcher(
-    (reports: LocationReport[]) => storeLocations(db, reports),
-    MAX_BATCH_SIZE
-  );
-}
-
-const batchersByContext = new WeakMap<
-  ServiceContext,
-  ReturnType<typeof createLocationBatcher>
->();
+const storeLocationsInBatch = batchServiceCalls(storeLocations, MAX_BATCH_SIZE);
 
 export async function reportLocations(
   context: ServiceContext,
   reports: LocationReport[]
 ): Promise<{ acceptedCount: number }> {
-  const storeBatched =
-    batchersByContext.get(context) ?? createLocationBatcher(context);
-  batchersByContext.set(context, storeBatched);
-
   const latestAllowedMs = context.clock.now().getTime() + MAX_CLOCK_SKEW_MS;
-  const timingByReport = await storeBatched(
+  const timingByReport = await storeLocationsInBatch(
+    context,
     reports.filter(report => Date.parse(report.at) <= latestAllowedMs)
   );
 

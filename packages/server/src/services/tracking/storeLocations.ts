@@ -1,9 +1,9 @@
 // Filters, stores and announces a batch of positions in one SQL statement.
 import type { LocationReport } from '@evenfare/shared/contract/tracking';
 import { ASSIGNED_STATUSES } from '@evenfare/shared/rules/rideTransitions';
-import type { Database } from '../../db/database.ts';
 import type { RideRow } from '../../db/models/rides/ride.ts';
 import { LOCATIONS_CHANNEL } from '../../db/publishChange.ts';
+import type { ServiceContext } from '../context.ts';
 
 // A NOTIFY payload holds 7,999 bytes, and one position takes at most 190.
 const LOCATIONS_PER_NOTIFICATION = 40;
@@ -61,7 +61,7 @@ type LocationTuple = [string, string, number, number, number, number, string];
 
 /** Returns the accepted reports, each with the timing of its ride. */
 export async function storeLocations(
-  db: Database,
+  { db }: ServiceContext,
   reports: LocationReport[]
 ): Promise<Map<LocationReport | undefined, RideTiming>> {
   const rows = await db.selectRows<RideTiming & { reportIndex: number }>(
