@@ -1,4 +1,5 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { getHeading } from '../pages/app.ts';
 import {
   addPaymentMethod,
   getConfirmButton,
@@ -8,7 +9,7 @@ import {
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
-test('a new rider must add a payment method, then books the same quote', async ({
+test('1. a new rider must add a payment method, then books the same quote', async ({
   page,
   backend,
 }) => {
@@ -28,9 +29,7 @@ test('a new rider must add a payment method, then books the same quote', async (
   await getConfirmButton(page).click();
 
   expect((await bookingRequest).postDataJSON().quoteId).toBe(quote.id);
-  await expect(
-    page.getByRole('heading', { name: 'Finding a driver' })
-  ).toBeVisible();
+  await expect(getHeading(page, 'Finding a driver')).toBeVisible();
   const { items } = await rider.callApi(endpoints.listRides, { query: {} });
   expect(items).toMatchObject([{ paymentMethod: { last4: '4242' } }]);
 });

@@ -1,6 +1,6 @@
+import { clickButton } from '../pages/app.ts';
 import {
   fillWaypoint,
-  getButton,
   getConfirmButton,
   openRouteEntry,
   OUTSIDE_COORDINATE,
@@ -20,7 +20,7 @@ test('4. a pickup outside every area cannot be confirmed until it is changed', a
   await expect(getConfirmButton(page)).toBeDisabled();
   await expect(page.getByText('Not available here yet')).toBeVisible();
 
-  await getButton(page, 'Change pickup').click();
+  await clickButton(page, 'Change pickup');
   await fillWaypoint(page, 'Pickup', 'Clipper Stadium');
   await expect(getConfirmButton(page)).toBeEnabled();
 });

@@ -1,6 +1,6 @@
+import { getButton } from '../pages/app.ts';
 import {
   enterPickupTime,
-  getButton,
   getWallClockAfter,
   openRouteEntry,
 } from '../pages/booking.ts';

@@ -1,7 +1,8 @@
+import { dragMap, getButton, waitForMapIdle } from '../pages/app.ts';
+import { getCarMarker, openLiveTrip } from '../pages/liveTrip.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getCarMarker, openLiveTrip, panMap } from '../pages/liveTrip.ts';
 
-test('6. Location events move the marker and update the ETA', async ({
+test('6. location events move the marker and update the ETA', async ({
   page,
   rider,
   rides,
@@ -12,7 +13,10 @@ test('6. Location events move the marker and update the ETA', async ({
   const arrivalPanel = page.getByTestId('arrival-panel');
   await rides.reportLocation(ride, { fraction: 0.3, etaS: 360 });
   await expect(arrivalPanel).toContainText('6 min');
-  await panMap(page);
+  // After a drag the camera is still, so only the car's moves shift its marker.
+  await dragMap(page);
+  await expect(getButton(page, 'Recentre')).toBeVisible();
+  await waitForMapIdle(page);
   const firstBox = await getCarMarker(page).boundingBox();
 
   await rides.reportLocation(ride, { fraction: 0.1, etaS: 120 });

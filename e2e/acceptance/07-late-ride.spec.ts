@@ -1,8 +1,8 @@
+import { clickButton, getButton, getHeading } from '../pages/app.ts';
+import { openLiveTrip } from '../pages/liveTrip.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../pages/booking.ts';
-import { getHeading, openLiveTrip } from '../pages/liveTrip.ts';
 
-test('7. A late scheduled ride can be cancelled for free', async ({
+test('7. a late scheduled ride can be cancelled for free', async ({
   page,
   backend,
   rider,
@@ -21,8 +21,8 @@ test('7. A late scheduled ride can be cancelled for free', async ({
   const lateBanner = page
     .getByRole('alert')
     .filter({ hasText: 'Your ride is running late' });
-  await getButton(lateBanner, 'Cancel for free').click();
-  await getButton(page.getByRole('dialog'), 'Cancel for free').click();
+  await clickButton(lateBanner, 'Cancel for free');
+  await clickButton(page.getByRole('dialog'), 'Cancel for free');
   await expect(getHeading(page, 'Ride cancelled')).toBeVisible();
   await expect
     .poll(() => backend.listLedgerEntries(ride))

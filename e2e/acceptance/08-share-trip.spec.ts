@@ -1,10 +1,10 @@
+import { clickButton, getHeading } from '../pages/app.ts';
+import { getCarMarker, openLiveTrip } from '../pages/liveTrip.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../pages/booking.ts';
-import { getCarMarker, getHeading, openLiveTrip } from '../pages/liveTrip.ts';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-test('8. A shared link shows the live car, then "Trip ended"', async ({
+test('8. a shared link shows the live car, then "Trip ended"', async ({
   browser,
   page,
   rider,
@@ -13,8 +13,8 @@ test('8. A shared link shows the live car, then "Trip ended"', async ({
   const ride = await rides.bookRide(rider);
   await rides.advanceRide(ride, 'in_trip');
   await openLiveTrip(page, rider);
-  await getButton(page, 'Share trip').click();
-  await getButton(page.getByRole('dialog', { name: 'Share' }), 'Copy').click();
+  await clickButton(page, 'Share trip');
+  await clickButton(page.getByRole('dialog', { name: 'Share' }), 'Copy');
   const url = await page.evaluate(() => navigator.clipboard.readText());
 
   const followerContext = await browser.newContext();

@@ -1,14 +1,10 @@
 import { formatMoney } from '@evenfare/shared/format/money';
-import {
-  clickButton,
-  downloadReceipt,
-  getTripCard,
-  getVisibleText,
-} from '../pages/payments.ts';
+import { clickButton, getVisibleText } from '../pages/app.ts';
+import { downloadReceipt, getTripCard } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
-test('a rated trip shows its rating in History, and its receipt is saved', async ({
+test('9. a rated trip shows its rating in History, and its receipt is saved', async ({
   page,
   rider,
   rides,
@@ -33,9 +29,12 @@ test('a rated trip shows its rating in History, and its receipt is saved', async
   await getTripCard(page, 'Completed').click();
   await expect(getVisibleText(page, 'Quiet and quick')).toBeVisible();
 
-  const receipt = await downloadReceipt(page);
+  // The banner could time out while the PDF is being parsed.
+  const [receipt] = await Promise.all([
+    downloadReceipt(page),
+    expect(getVisibleText(page, 'Receipt saved')).toBeVisible(),
+  ]);
   const fare = formatMoney(ride.quotedFareCents, ride.currency);
   expect(receipt.fileName).toMatch(/^evenfare-receipt-.+\.pdf$/);
   expect(receipt.text).toContain(`Amount paid ${fare}`);
-  await expect(getVisibleText(page, 'Receipt saved')).toBeVisible();
 });

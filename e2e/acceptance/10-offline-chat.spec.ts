@@ -1,7 +1,8 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { clickButton } from '../pages/app.ts';
+import { openSupport, replyAsAgent } from '../pages/support.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
-import { openSupport, replyAsAgent } from '../support/supportActions.ts';
 
 test('10. a chat message sent offline is queued, and sent on reconnect', async ({
   page,
@@ -22,7 +23,7 @@ test('10. a chat message sent offline is queued, and sent on reconnect', async (
   await context.setOffline(true);
   for (const body of bodies) {
     await input.fill(body);
-    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await clickButton(page, 'Send');
   }
   const queuedMarks = page.getByText('Waiting to send', { exact: true });
   await expect(page.getByText('You’re offline')).toBeVisible();

@@ -1,16 +1,16 @@
-import { getConfirmButton, openVehicleChoice } from '../pages/booking.ts';
 import {
-  chooseTestCard,
   clickButton,
   dismissBanners,
-  getTripCard,
+  getHeading,
   getVisibleText,
-  markNoticesRead,
-} from '../pages/payments.ts';
+} from '../pages/app.ts';
+import { getConfirmButton, openVehicleChoice } from '../pages/booking.ts';
+import { chooseTestCard, getTripCard } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
+import { markNoticesRead } from '../support/riderActions.ts';
 
-test('a refused capture blocks booking until the card is updated', async ({
+test('12. a refused capture blocks booking until the card is updated', async ({
   page,
   backend,
   rides,
@@ -40,9 +40,7 @@ test('a refused capture blocks booking until the card is updated', async ({
     page.getByRole('button', { name: 'Pay with Visa •••• 4242' })
   ).toBeVisible();
   await getConfirmButton(page).click();
-  await expect(
-    page.getByRole('heading', { name: 'Finding a driver' })
-  ).toBeVisible();
+  await expect(getHeading(page, 'Finding a driver')).toBeVisible();
   expect(await backend.listLedgerEntries(ride)).toEqual([
     ['authorize', ride.quotedFareCents],
     ['release', ride.quotedFareCents],

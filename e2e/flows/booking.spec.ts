@@ -1,23 +1,21 @@
-import { readFile } from 'node:fs/promises';
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import { clickButton, downloadFile, dragMap, getButton } from '../pages/app.ts';
 import {
   addStop,
-  dragMap,
   enterPickupTime,
   fillWaypoint,
-  getButton,
   getConfirmButton,
   getPickupButton,
   getVehicleCards,
   getWallClockAfter,
-  listOpenRides,
   openVehicleChoice,
   schedulePickup,
   selectSearchResult,
 } from '../pages/booking.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
+import { listOpenRides } from '../support/riderActions.ts';
 
 /** Returns a function that reports how many taps the page has received since. */
 async function startCountingTaps(page) {
@@ -55,7 +53,7 @@ test('a recent place is booked in two taps, in the last class', async ({
   await expect(getPickupButton(page)).toBeVisible();
   const countTaps = await startCountingTaps(page);
 
-  await getButton(page, 'Clipper Stadium').click();
+  await clickButton(page, 'Clipper Stadium');
   await getConfirmButton(page).click();
 
   await expect
@@ -73,13 +71,13 @@ test('a recent place is booked in two taps, in the last class', async ({
 
 test('a saved Home is scheduled in four taps', async ({ page, rider }) => {
   await openApp(page, rider);
-  await getButton(page, 'Home Add address').click();
+  await clickButton(page, 'Home Add address');
   await page.getByLabel('Search for a place').fill('Clipper Stadium');
   await selectSearchResult(page, 'Clipper Stadium');
   await expect(getPickupButton(page)).toBeVisible();
   const countTaps = await startCountingTaps(page);
 
-  await getButton(page, 'Home Clipper Stadium').click();
+  await clickButton(page, 'Home Clipper Stadium');
   await schedulePickup(page);
   await getConfirmButton(page).click();
 
@@ -93,14 +91,14 @@ test('operations receive the pinned pickup, the note and the flight', async ({
   rider,
 }) => {
   await openApp(page, rider, { location: 'coarse' });
-  await getButton(page, 'Set pickup on map').click();
+  await clickButton(page, 'Set pickup on map');
   await dragMap(page);
-  await getButton(page, 'Set pickup here').click();
+  await clickButton(page, 'Set pickup here');
   await openVehicleChoice(page);
-  await getButton(page, 'Add note').click();
+  await clickButton(page, 'Add note');
   await page.getByLabel('Pickup note').fill(' Side door ');
   await page.getByLabel('Flight number').fill('ba 117');
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
   await getConfirmButton(page).click();
   await expect
     .poll(() => listOpenRides(rider))
@@ -157,15 +155,15 @@ test('a new destination applies to a live ride only once its fare is accepted', 
   const ride = await rides.bookRide(rider);
   await rides.advanceRide(ride, 'in_trip');
   await openApp(page, rider);
-  await getButton(page, 'Resize panel').click();
-  await getButton(page, /^Change route/).click();
+  await clickButton(page, 'Resize panel');
+  await clickButton(page, /^Change route/);
 
   await fillWaypoint(page, 'Destination', 'Clipper Stadium');
   const acceptLabel = await getButton(page, /^Accept/).textContent();
   expect(await listOpenRides(rider)).toMatchObject([
     { destination: ride.destination },
   ]);
-  await getButton(page, /^Accept/).click();
+  await clickButton(page, /^Accept/);
 
   await expect(page.getByText('Your ride is updated')).toBeVisible();
   expect(await listOpenRides(rider)).toMatchObject([
@@ -188,10 +186,10 @@ test.describe('with animations on', () => {
     await openVehicleChoice(page);
     await expect(getVehicleCards(page).nth(1)).toBeInViewport(inFullView);
 
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Profile').click();
-    await getButton(page, 'Back').click();
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Profile');
+    await clickButton(page, 'Back');
 
     await expect(getButton(page, /^Plan a ride/)).toBeInViewport(inFullView);
   });
@@ -213,9 +211,8 @@ test.describe('with the phone in Tokyo', () => {
     await expect(page.getByText('5:00 AM', { exact: true })).toBeVisible();
     await expect(page.getByText(/[67]:00 PM your time$/)).toBeVisible();
 
-    const download = page.waitForEvent('download');
-    await getButton(page, 'Add to calendar').click();
-    const calendar = await readFile(await (await download).path(), 'utf8');
+    const { content } = await downloadFile(page, 'Add to calendar');
+    const calendar = content.toString();
 
     const [ride] = await listOpenRides(rider);
     expect(getPickupWallClock(ride)).toBe(wallClock);
@@ -234,14 +231,14 @@ test.describe('with the phone in Tokyo', () => {
     const wallClock = `${await getDateInTwoDays(backend, rider)}T09:15`;
     await rides.bookRide(rider, { leadS: 3 * 3600 });
     await openApp(page, rider);
-    await getButton(page, 'Scheduled rides').click();
-    await getButton(page, 'Edit').click();
+    await clickButton(page, 'Scheduled rides');
+    await clickButton(page, 'Edit');
 
-    await getButton(page, /local time/).click();
+    await clickButton(page, /local time/);
     await enterPickupTime(page, wallClock);
-    await getButton(page, 'Set pickup time').click();
+    await clickButton(page, 'Set pickup time');
     await addStop(page, 1, 'Union Station');
-    await getButton(page, /^Accept/).click();
+    await clickButton(page, /^Accept/);
 
     await expect(getButton(page, /9:15 AM .* From/)).toBeVisible();
     const [ride] = await listOpenRides(rider);

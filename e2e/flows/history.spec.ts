@@ -1,17 +1,16 @@
-import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { formatCo2Mass } from '@evenfare/shared/format/measures';
-import { getConfirmButton } from '../pages/booking.ts';
 import {
   clickButton,
   dismissBanners,
   downloadFile,
-  downloadReceipt,
-  getTripCard,
+  getHeading,
   getVisibleText,
-  markNoticesRead,
-} from '../pages/payments.ts';
+} from '../pages/app.ts';
+import { getConfirmButton } from '../pages/booking.ts';
+import { downloadReceipt, getTripCard } from '../pages/payments.ts';
 import { test as baseTest, expect } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
+import { listOpenRides, markNoticesRead } from '../support/riderActions.ts';
 
 // 249 g of petrol emissions, less 0.2 kWh at 370 g.
 const CO2_AVOIDED_G_PER_KM = 175;
@@ -32,11 +31,8 @@ const test = baseTest.extend({
 
 async function confirmBooking(page, rider) {
   await getConfirmButton(page).click();
-  await expect(
-    page.getByRole('heading', { name: 'Finding a driver' })
-  ).toBeVisible();
-  const query = { scope: 'open' };
-  return (await rider.callApi(endpoints.listRides, { query })).items[0];
+  await expect(getHeading(page, 'Finding a driver')).toBeVisible();
+  return (await listOpenRides(rider))[0];
 }
 
 test('Book again repeats a trip in two taps', async ({ page, rider, trip }) => {

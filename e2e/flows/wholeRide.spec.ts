@@ -1,9 +1,9 @@
 // A newcomer's first ride, using only the preview page and its console.
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { formatMoney } from '@evenfare/shared/format/money';
+import { clickButton, getTextField } from '../pages/app.ts';
 import {
   addPaymentMethod,
-  getButton,
   getConfirmButton,
   getVehicleCards,
   openVehicleChoice,
@@ -21,19 +21,18 @@ test('a newcomer rides with the simulated fleet and is charged the quote once', 
   backend,
 }) => {
   const app = page.frameLocator('[title="Evenfare app"]');
-  const getField = name => app.getByRole('textbox', { name, exact: true });
   const carSpeed = page.getByLabel('Car speed');
   await page.goto('/');
 
-  await getButton(app, 'Sign in').click();
-  await getField('Email or phone number').fill('newcomer@example.com');
-  await getButton(app, 'Send code').click();
-  await getField('6-digit code').fill(
+  await clickButton(app, 'Sign in');
+  await getTextField(app, 'Email or phone number').fill('newcomer@example.com');
+  await clickButton(app, 'Send code');
+  await getTextField(app, '6-digit code').fill(
     await page.getByLabel('Latest code').innerText()
   );
-  await getField('Name').fill('Nadia Okafor');
-  await getField('Phone number').fill('401 555 0142');
-  await getButton(app, 'Start riding').click();
+  await getTextField(app, 'Name').fill('Nadia Okafor');
+  await getTextField(app, 'Phone number').fill('401 555 0142');
+  await clickButton(app, 'Start riding');
 
   await openVehicleChoice(app, 'Maritime Museum');
   await expect(getVehicleCards(app)).toHaveCount(4);
@@ -47,15 +46,17 @@ test('a newcomer rides with the simulated fleet and is charged the quote once', 
   await carSpeed.selectOption('fast');
   await expect(app.getByRole('heading', { name: 'Riding with' })).toBeVisible();
   await app.getByRole('radio', { name: '5 stars' }).click({ timeout: 60_000 });
-  await getButton(app, 'Done').click();
+  await clickButton(app, 'Done');
   await expect(app.getByRole('button', { name: 'Where to?' })).toBeVisible();
 
   const [ride] = (await backend.callOps(endpoints.listOpsRides, { query: {} }))
     .items;
   expect(ride.rating.stars).toBe(5);
   expect(confirmLabel).toContain(formatMoney(ride.quotedFareCents, 'USD'));
-  expect(await backend.listLedgerEntries(ride)).toEqual([
-    ['authorize', ride.quotedFareCents],
-    ['capture', ride.quotedFareCents],
-  ]);
+  await expect
+    .poll(() => backend.listLedgerEntries(ride))
+    .toEqual([
+      ['authorize', ride.quotedFareCents],
+      ['capture', ride.quotedFareCents],
+    ]);
 });

@@ -2,17 +2,10 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { convertToWallClock } from '@evenfare/shared/rules/localTime';
 import { expect } from '@playwright/test';
+import { clickButton, getTextField } from './app.ts';
+import { chooseTestCard } from './payments.ts';
 
 export const OUTSIDE_COORDINATE = { lat: 35.68, lon: 139.76 };
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** `name` is "Pickup", "Stop 1", "Stop 2" or "Destination". */
-export function getWaypointField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export function getPickupButton(page, label = '162 Market Street') {
   return page.getByRole('button', { name: `Pickup: ${label}` });
@@ -36,7 +29,7 @@ export async function selectSearchResult(page, label) {
 
 /** Searches for `label` in one field of the route box, and picks that result. */
 export async function fillWaypoint(page, fieldName, label) {
-  const field = getWaypointField(page, fieldName);
+  const field = getTextField(page, fieldName);
   await field.click();
   await field.fill(label);
   await selectSearchResult(page, label);
@@ -74,7 +67,7 @@ export async function enterPickupTime(page, wallClock) {
 
 /** Schedules the ride on Vehicle choice, by default at the suggested time. */
 export async function schedulePickup(page, wallClock = null) {
-  await page.getByRole('button', { name: 'Schedule', exact: true }).click();
+  await clickButton(page, 'Schedule');
   if (wallClock) await enterPickupTime(page, wallClock);
   await page.getByRole('button', { name: 'Set pickup time' }).click();
 }
@@ -82,23 +75,10 @@ export async function schedulePickup(page, wallClock = null) {
 /** Saves a method through the secure form, from Vehicle choice. */
 export async function addPaymentMethod(page, name = 'Visa •••• 4242') {
   await page.getByRole('button', { name: 'Add a payment method' }).click();
-  await page
-    .frameLocator('[title="Secure payment form"]')
-    .getByRole('link', { name })
-    .click();
+  await chooseTestCard(page, name);
   await expect(
     page.getByRole('button', { name: `Pay with ${name}` })
   ).toBeVisible();
-}
-
-/** Drags the map upwards, starting above the sheet. */
-export async function dragMap(page) {
-  const x = page.viewportSize().width / 3;
-  await expect(page.locator('[data-map-idle=true]')).toBeVisible();
-  await page.mouse.move(x, 300);
-  await page.mouse.down();
-  await page.mouse.move(x + 60, 140, { steps: 4 });
-  await page.mouse.up();
 }
 
 /** The demo town's wall-clock time `seconds` from now, as `YYYY-MM-DDTHH:mm`. */
@@ -106,9 +86,4 @@ export async function getWallClockAfter(backend, rider, seconds) {
   const { items } = await rider.callApi(endpoints.listAreas, {});
   const instant = await backend.getInstantAfter(seconds);
   return convertToWallClock(Date.parse(instant), items[0].utcOffsets);
-}
-
-export async function listOpenRides(rider) {
-  const query = { scope: 'open' };
-  return (await rider.callApi(endpoints.listRides, { query })).items;
 }

@@ -1,7 +1,7 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import { markNoticesRead } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
+import { markNoticesRead } from '../support/riderActions.ts';
 
 test('a rider edits their profile and signs out', async ({
   page,

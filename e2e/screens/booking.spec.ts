@@ -1,21 +1,23 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import {
-  addStop,
+  dismissBanners,
   dragMap,
+  getButton,
+  getTextField,
+} from '../pages/app.ts';
+import {
+  addStop,
   enterPickupTime,
   fillWaypoint,
-  getButton,
   getConfirmButton,
   getPickupButton,
   getVehicleCards,
   getWallClockAfter,
-  getWaypointField,
   openRouteEntry,
   openVehicleChoice,
   OUTSIDE_COORDINATE,
   selectSearchResult,
 } from '../pages/booking.ts';
-import { dismissBanners } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
 
@@ -45,11 +47,11 @@ test('a first booking', async ({ page, backend, rides, checkScreen }) => {
   await checkScreen('route-pin');
 
   await getButton(page, 'Back').click();
-  await getWaypointField(page, 'Destination').fill('zzqx');
+  await getTextField(page, 'Destination').fill('zzqx');
   await expect(page.getByText('No places found')).toBeVisible();
   await checkScreen('route-no-results');
 
-  await getWaypointField(page, 'Destination').fill('alden');
+  await getTextField(page, 'Destination').fill('alden');
   await expect(page.getByText('The Alden Grand Hotel')).toBeVisible();
   await checkScreen('route-results');
 
@@ -179,7 +181,7 @@ test('a booking that fails', async ({ page, backend, checkScreen }) => {
 
   await getButton(page, 'Change destination').click();
   await page.context().setOffline(true);
-  await getWaypointField(page, 'Destination').fill('museum');
+  await getTextField(page, 'Destination').fill('museum');
   await expect(page.getByText('We couldn’t search')).toBeVisible();
   await checkScreen('route-offline');
 });

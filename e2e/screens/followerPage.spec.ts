@@ -1,9 +1,6 @@
+import { getHeading } from '../pages/app.ts';
+import { getCarMarker, openFollowerPage } from '../pages/liveTrip.ts';
 import { test } from '../support/fixtures.ts';
-import {
-  getCarMarker,
-  getHeading,
-  openFollowerPage,
-} from '../pages/liveTrip.ts';
 
 test('follower page', async ({ page, backend, rider, rides, checkScreen }) => {
   const ride = await rides.bookRide(rider, { leadS: 35 * 60 });

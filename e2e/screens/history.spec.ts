@@ -1,12 +1,9 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import {
-  clickButton,
-  getTripCard,
-  getVisibleText,
-  markNoticesRead,
-} from '../pages/payments.ts';
+import { clickButton, getVisibleText } from '../pages/app.ts';
+import { getTripCard } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
+import { markNoticesRead } from '../support/riderActions.ts';
 
 const LONG_LABEL =
   'The Alden Grand Hotel and Conference Centre, Harbour Entrance';

@@ -1,8 +1,7 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
+import { dismissBanners, getButton, getHeading } from '../pages/app.ts';
+import { getCarMarker, openLiveTrip } from '../pages/liveTrip.ts';
 import { test } from '../support/fixtures.ts';
-import { getButton } from '../pages/booking.ts';
-import { getCarMarker, getHeading, openLiveTrip } from '../pages/liveTrip.ts';
-import { dismissBanners } from '../pages/payments.ts';
 import { DRIVER } from '../support/rideActions.ts';
 
 test('confirming payment', async ({ page, backend, rides, checkScreen }) => {

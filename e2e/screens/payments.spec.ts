@@ -1,14 +1,12 @@
+import { clickButton, dismissBanners, getVisibleText } from '../pages/app.ts';
 import {
   chooseTestCard,
-  clickButton,
-  dismissBanners,
   getTripCard,
-  getVisibleText,
-  markNoticesRead,
   openPaymentMethods,
 } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
+import { markNoticesRead } from '../support/riderActions.ts';
 
 const CARD = 'Visa •••• 4242';
 const WALLET = 'Phone wallet •••• 4444';

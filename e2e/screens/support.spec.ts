@@ -1,8 +1,8 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import { dismissBanners } from '../pages/payments.ts';
+import { dismissBanners } from '../pages/app.ts';
+import { openSupport, replyAsAgent } from '../pages/support.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openApp } from '../support/openApp.ts';
-import { openSupport, replyAsAgent } from '../support/supportActions.ts';
 
 test('support has empty, offline and error states', async ({
   page,

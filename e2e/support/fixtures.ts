@@ -9,7 +9,7 @@ export { expect };
 export const test = baseTest.extend({
   serverEnvironment: [{}, { scope: 'worker', option: true }],
 
-  backend: [
+  workerBackend: [
     async ({ serverEnvironment }, use) => {
       const backend = await startBackend(serverEnvironment);
       await use(backend);
@@ -17,6 +17,12 @@ export const test = baseTest.extend({
     },
     { scope: 'worker' },
   ],
+
+  /** Every test starts at 08:00, far from midnight and from any clock change. */
+  backend: async ({ workerBackend }, use) => {
+    await workerBackend.advanceClockTo('08:00');
+    await use(workerBackend);
+  },
 
   baseURL: ({ backend }, use) => use(backend.previewUrl),
 

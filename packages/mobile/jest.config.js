@@ -27,6 +27,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a run also transpiles React Native's lazy imports.
   testTimeout: 60_000,
+  // On a cold cache, every worker transpiles the same 1,500 modules.
+  maxWorkers: 2,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/src/native/**/*.test.{ts,tsx}']),

@@ -10,6 +10,23 @@ const CHROMIUM_COMMANDS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // Each new context would load two hidden pages for its address bar.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright disables these too, but Chromium reads only the last switch.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getChromiumLaunchOptions() {
   const executablePath =
     readEnvironment().CHROMIUM_PATH ??
@@ -26,6 +43,7 @@ export function getChromiumLaunchOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-sync',
       '--disable-quic',
       '--no-first-run',

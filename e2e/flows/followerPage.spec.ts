@@ -1,12 +1,12 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../pages/booking.ts';
 import {
-  getCarMarker,
+  clickButton,
+  dragMap,
   getHeading,
-  openFollowerPage,
-  panMap,
-} from '../pages/liveTrip.ts';
+  waitForMapIdle,
+} from '../pages/app.ts';
+import { getCarMarker, openFollowerPage } from '../pages/liveTrip.ts';
+import { expect, test } from '../support/fixtures.ts';
 import { DRIVER } from '../support/rideActions.ts';
 
 async function startTrip(rider, rides) {
@@ -107,7 +107,7 @@ test('the page and its map ask no other host', async ({
   });
 
   await openFollowerPage(page, rider, await startTrip(rider, rides));
-  await page.locator('[data-map-idle=true]').waitFor();
+  await waitForMapIdle(page);
 
   const requestedHosts = new Set(requestedUrls.map(url => new URL(url).host));
   expect(requestedUrls).toContainEqual(expect.stringMatching(/\.mvt$/));
@@ -146,13 +146,13 @@ test('revoking the link ends the open page', async ({ page, rider, rides }) => {
 
 test('Recentre undoes a pan', async ({ page, rider, rides }) => {
   await openFollowerPage(page, rider, await startTrip(rider, rides));
-  await page.locator('[data-map-idle=true]').waitFor();
-  const centeredBox = await getCarMarker(page).boundingBox();
-  await panMap(page);
+  await waitForMapIdle(page);
+  const getMarkerX = async () => (await getCarMarker(page).boundingBox()).x;
+  const centeredX = await getMarkerX();
+  await dragMap(page);
+  await expect.poll(getMarkerX).not.toBeCloseTo(centeredX, 0);
 
-  await getButton(page, 'Recentre').click();
+  await clickButton(page, 'Recentre');
 
-  await expect
-    .poll(async () => (await getCarMarker(page).boundingBox()).x)
-    .toBeCloseTo(centeredBox.x, 0);
+  await expect.poll(getMarkerX).toBeCloseTo(centeredX, 0);
 });

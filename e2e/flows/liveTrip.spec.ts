@@ -1,13 +1,15 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { formatMoney } from '@evenfare/shared/format/money';
+import {
+  clickButton,
+  getButton,
+  getHeading,
+  getVisibleText,
+} from '../pages/app.ts';
+import { getCarMarker, openLiveTrip } from '../pages/liveTrip.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../pages/booking.ts';
-import { getCarMarker, getHeading, openLiveTrip } from '../pages/liveTrip.ts';
 import { openApp } from '../support/openApp.ts';
-
-function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
+import { listOpenRides } from '../support/riderActions.ts';
 
 async function createArrivedRideWithPin(rider, rides) {
   await rider.callApi(endpoints.updateProfile, { body: { pickupPin: true } });
@@ -49,14 +51,13 @@ test('Retry books the same route again after no driver was found', async ({
   await openLiveTrip(page, rider);
   await backend.advanceClock(301);
 
-  await getButton(page, 'Retry').click();
-  await getButton(page, /^Confirm/).click();
+  await clickButton(page, 'Retry');
+  await clickButton(page, /^Confirm/);
 
   await expect(getHeading(page, 'Finding a driver')).toBeVisible();
-  const { items } = await rider.callApi(endpoints.listRides, {
-    query: { scope: 'open' },
-  });
-  expect(items).toMatchObject([{ pickup, stops, destination }]);
+  expect(await listOpenRides(rider)).toMatchObject([
+    { pickup, stops, destination },
+  ]);
 });
 
 test('Schedule keeps the route and asks for a time', async ({
@@ -69,7 +70,7 @@ test('Schedule keeps the route and asks for a time', async ({
   await openLiveTrip(page, rider);
   await backend.advanceClock(301);
 
-  await getButton(page, 'Schedule').click();
+  await clickButton(page, 'Schedule');
 
   await expect(getButton(page, 'Choose a pickup time')).toBeVisible();
   await expect(getVisibleText(page, ride.destination.label)).toBeVisible();
@@ -84,11 +85,11 @@ test('a fee that arose while the dialog was open needs a second confirmation', a
   const ride = await rides.bookRide(rider);
   await rides.advanceRide(ride, 'driver_assigned');
   await openLiveTrip(page, rider);
-  await getButton(page, /^Cancel ride Free for/).click();
+  await clickButton(page, /^Cancel ride Free for/);
   await backend.advanceClock(121);
 
-  await getButton(page, 'Cancel for free').click();
-  await getButton(page, 'Cancel for $5.00').click();
+  await clickButton(page, 'Cancel for free');
+  await clickButton(page, 'Cancel for $5.00');
 
   await expect(page.getByText('The cancellation fee is $5.00.')).toBeVisible();
   await expect
@@ -103,10 +104,10 @@ test('Stop sharing turns the link off', async ({ page, rider, rides }) => {
     params: { id: ride.id },
   });
   await openLiveTrip(page, rider);
-  await getButton(page, 'Resize panel').click();
+  await clickButton(page, 'Resize panel');
 
-  await getButton(page, /^Stop sharing/).click();
-  await getButton(page.getByRole('dialog'), 'Stop sharing').click();
+  await clickButton(page, /^Stop sharing/);
+  await clickButton(page.getByRole('dialog'), 'Stop sharing');
 
   await expect(getButton(page, /^Stop sharing/)).toHaveCount(0);
   expect((await page.request.get(url)).status()).toBe(404);
@@ -123,10 +124,10 @@ test('each of two live rides leads to the other', async ({
   await rides.advanceRide(await rides.bookRide(rider), 'in_trip');
   await openLiveTrip(page, rider);
 
-  await getButton(page, /^Your other ride/).click();
+  await clickButton(page, /^Your other ride/);
   await expect(getHeading(page, 'Finding a driver')).toBeVisible();
 
-  await getButton(page, /^Your other ride/).click();
+  await clickButton(page, /^Your other ride/);
   await expect(getHeading(page, 'Riding with Amara')).toBeVisible();
 });
 
@@ -171,10 +172,10 @@ test('the driver can start without a PIN once the rider turns it off', async ({
 }) => {
   const ride = await createArrivedRideWithPin(rider, rides);
   await openLiveTrip(page, rider);
-  await getButton(page, 'Resize panel').click();
+  await clickButton(page, 'Resize panel');
 
-  await getButton(page, 'Turn off PIN').click();
-  await getButton(page.getByRole('dialog'), 'Turn off PIN').click();
+  await clickButton(page, 'Turn off PIN');
+  await clickButton(page.getByRole('dialog'), 'Turn off PIN');
   await expect(page.getByRole('img', { name: /^PIN/ })).toHaveCount(0);
   await rides.sendEvent(ride, 'started', { pin: null });
 
@@ -224,7 +225,7 @@ test('a scheduled ride with no driver warns from 10 minutes before the pickup', 
 
   await backend.advanceClock(3 * 60 + 1);
 
-  await expect(getVisibleText(page, 'No driver yet')).toBeVisible();
+  await expect(getVisibleText(page, /No driver yet/)).toBeVisible();
 });
 
 test('Safety opens under Reduce Motion with the focus on the emergency button', async ({
@@ -236,7 +237,7 @@ test('Safety opens under Reduce Motion with the focus on the emergency button', 
   await rides.advanceRide(await rides.bookRide(rider), 'in_trip');
   await openLiveTrip(page, rider);
 
-  await getButton(page, 'Safety').click();
+  await clickButton(page, 'Safety');
 
   await expect(getButton(page, 'Call emergency services')).toBeFocused();
   await expect(getButton(page, 'Call emergency services')).toBeInViewport();
