@@ -58,6 +58,14 @@ describe('positions', () => {
     }
   );
 
+  test('a pasted coordinate is kept and named', async () => {
+    const { lat, lon } = town.getSite('West 59th Street', 2);
+
+    expect(await searchPlaces(`${lat}, ${lon}`)).toMatchObject([
+      { label: '30 West 59th Street', lat, lon },
+    ]);
+  });
+
   test('parallel streets have no intersection', async () => {
     const places = await searchPlaces('parker & fairview');
 
@@ -84,6 +92,10 @@ describe('an unmapped house number', () => {
 
   test('outranks the same number on a street with a similar name', async () => {
     expect((await searchLabels('100 main st'))[0]).toBe('100 Main Street');
+  });
+
+  test('outranks the intersection with the street of that number', async () => {
+    expect((await searchLabels('21 broadway'))[0]).toBe('21 Broadway');
   });
 
   test('stays on a street that is named after the city', async () => {

@@ -51,6 +51,7 @@ export const ENGLISH_TOWN = {
       { name: 'Neptune Theatre', amenity: 'theatre' },
       { name: 'Subway', amenity: 'fast_food' },
       { name: '7-Eleven', shop: 'convenience' },
+      { name: 'Broadway Pharmacy', amenity: 'pharmacy' },
     ],
     'Maine Street': ['100', { name: 'Millbrook', place: 'suburb' }],
     'Testville Street': [COFFEE_SHOP],
@@ -58,7 +59,8 @@ export const ENGLISH_TOWN = {
       name: `${name} Park`,
       leisure: 'park',
     })),
-    'Parker Street': ['3'],
+    'Mill Pond Road': [{ name: 'Mill Pond', leisure: 'swimming_area' }],
+    'Parker Street': ['3', { name: 'Holy Trinity', building: 'church' }],
   },
 };
 
@@ -71,6 +73,10 @@ export const QUERY_KINDS = [
       '855 fai': '855 Fairview Avenue',
       'mus nat hist': 'Museum of Natural History',
     },
+  ],
+  [
+    'the name of a place that a street is named after',
+    { 'mill pond': 'Mill Pond' },
   ],
   [
     'a typo',
@@ -111,6 +117,7 @@ export const QUERY_KINDS = [
     {
       'silvercloud inn': 'The Silver Cloud Inn & Suites',
       '100 east lake rd': '100 Eastlake Road',
+      '30w 59th st': '30 West 59th Street',
       '855fairview': '855 Fairview Avenue',
     },
   ],
@@ -146,6 +153,7 @@ export const QUERY_KINDS = [
     {
       '#402-855 Fairview Ave': '855 Fairview Avenue',
       '855 Fairview Ave Apt 5': '855 Fairview Avenue',
+      'PH2-855 Fairview Ave': '855 Fairview Avenue',
       'Suite 900, 855 Fairview': '855 Fairview Avenue',
     },
   ],
@@ -172,6 +180,8 @@ export const QUERY_KINDS = [
       'kingsgate station': 'Kingsgate',
       'kingsgate stn': 'Kingsgate',
       hotel: 'The Silver Cloud Inn & Suites',
+      hotels: 'The Silver Cloud Inn & Suites',
+      church: 'Holy Trinity',
       subway: 'Subway',
     },
   ],
@@ -181,7 +191,31 @@ export const QUERY_KINDS = [
       'main & broadway': 'Main Street & Broadway',
       'broadway at w 59': 'Broadway & West 59th Street',
       'corner of parker and broadway': 'Parker Street & Broadway',
+      'the intersection of main and broadway': 'Main Street & Broadway',
+    },
+  ],
+  [
+    'two streets and no connector',
+    {
       'fairview broadway': 'Fairview Avenue & Broadway',
+      'broadway main': 'Broadway & Main Street',
+      'parker st, broadway': 'Parker Street & Broadway',
+    },
+  ],
+  [
+    'a remark',
+    {
+      '855 fairview (back entrance)': '855 Fairview Avenue',
+      '10 e 59th st ring the bell': '10 East 59th Street',
+      '855 fairview ave buzzer 12': '855 Fairview Avenue',
+    },
+  ],
+  [
+    'a spoken request',
+    {
+      'take me to kingsgate station': 'Kingsgate',
+      'pharmacy near me': 'Broadway Pharmacy',
+      'the nearest pub': 'O’Malley’s',
     },
   ],
 ];

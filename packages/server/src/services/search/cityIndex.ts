@@ -1,7 +1,9 @@
 // Loads a city's streets and places into memory. A dataset never changes, so each is loaded once.
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Database } from '../../db/database.ts';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
 import { listAreas } from '../areas/catalog.ts';
+import { computeBounds, type Bounds } from '../cities/bounds.ts';
 import type { ServiceContext } from '../context.ts';
 import { LocalityIndex } from './localityIndex.ts';
 import { NameIndexBuilder, type NameIndex } from './matching/nameIndex.ts';
@@ -19,7 +21,7 @@ export interface CityIndex {
 }
 
 /** Other requests are served between pages. */
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
 
 const indexCachesByDatabase = new WeakMap<
   Database,
@@ -55,15 +57,21 @@ async function loadCityIndex(
     listFillerWords(lexicon, area, regions?.names ?? [])
   );
   const entries: SearchEntry[] = [];
+  const entryBounds: Bounds[] = [];
   for await (const page of readEntryPages(db, area.datasetId)) {
-    for (const entry of page) builder.addEntry(entry);
-    entries.push(...page);
+    for (const entry of page) {
+      builder.addEntry(entry);
+      entries.push(entry);
+      entryBounds.push(computeBounds(decodeLines(entry).flat()));
+    }
   }
+  const names = await builder.buildIndex();
+  await yieldToEventLoop();
   return {
     area,
     lexicon,
-    names: builder.buildIndex(),
-    shapes: new SpatialIndex(entries, entry => decodeLines(entry).flat()),
+    names,
+    shapes: new SpatialIndex(entries, ({ id }) => entryBounds[id] as Bounds),
     localities: new LocalityIndex(entries, area.name),
   };
 }

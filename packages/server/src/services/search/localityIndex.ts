@@ -1,5 +1,6 @@
 // Names the neighborhood of a coordinate. Most are mapped as points, so the nearest one counts.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import { computeBounds } from '../cities/bounds.ts';
 import type { SearchEntry } from './searchEntry.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 
@@ -16,7 +17,7 @@ export class LocalityIndex {
         ({ category, label }) =>
           category === 'neighborhood' && label !== cityName
       ),
-      place => [place]
+      place => computeBounds([place])
     );
   }
 

@@ -15,22 +15,14 @@ import {
 import { parseQuery } from './query/parseQuery.ts';
 import { suggestAddresses } from './query/suggestAddresses.ts';
 import { suggestEntries } from './query/suggestEntries.ts';
-import { suggestIntersections } from './query/suggestIntersections.ts';
+import {
+  suggestCommaIntersections,
+  suggestIntersections,
+} from './query/suggestIntersections.ts';
+import { reverseGeocode } from './reverseGeocode.ts';
+import { parseCoordinate } from './text/parseCoordinate.ts';
 
 const MAX_NEARBY_DISTANCE_M = 100_000;
-
-async function suggestAllKinds(search: CitySearch): Promise<Suggestion[]> {
-  const suggestions = [
-    ...suggestEntries(search),
-    ...(await suggestAddresses(search)),
-  ];
-  if (search.allowsUnknownWord) return suggestions;
-  const allowsMissingConnector = suggestions.every(({ isGuess }) => isGuess);
-  return [
-    ...suggestions,
-    ...suggestIntersections(search, { allowsMissingConnector }),
-  ];
-}
 
 /** Finds the address in "Unmapped Business, 855 Davie St". */
 async function suggestFromQualifiers(
@@ -47,12 +39,20 @@ async function suggestFromQualifiers(
 
 async function searchCity(search: CitySearch): Promise<Suggestion[]> {
   const suggestions = [
-    ...(await suggestAllKinds(search)),
+    ...suggestEntries(search),
+    ...(await suggestAddresses(search)),
+  ];
+  if (search.allowsUnknownWord) return suggestions;
+  // "oak main" is an intersection rather than Oak Pharmacy on Main Street.
+  const allowsMissingConnector = suggestions.every(
+    ({ isGuess, textScore }) => isGuess || textScore <= -COSTS.locationWord
+  );
+  return [
+    ...suggestions,
+    ...suggestIntersections(search, { allowsMissingConnector }),
+    ...suggestCommaIntersections(search),
     ...(await suggestFromQualifiers(search)),
   ];
-  return suggestions.length > 0
-    ? suggestions
-    : suggestAllKinds({ ...search, allowsUnknownWord: true });
 }
 
 /** Several readings can find one place, and an intersection in either order. */
@@ -78,22 +78,36 @@ function chooseOrigin(
   return isNamed && isDistant(city, position) ? city.area.center : position;
 }
 
+async function searchEachCity(searches: CitySearch[]): Promise<Suggestion[]> {
+  return (await Promise.all(searches.map(searchCity))).flat();
+}
+
+/** Ignores words only if no city matches all of them. */
+async function searchLeniently(searches: CitySearch[]): Promise<Suggestion[]> {
+  const suggestions = await searchEachCity(searches);
+  return suggestions.length > 0
+    ? suggestions
+    : searchEachCity(
+        searches.map(search => ({ ...search, allowsUnknownWord: true }))
+      );
+}
+
 /** A match in a distant city is a guess if a nearby city has one too. */
 async function searchCities(searches: CitySearch[]): Promise<Suggestion[]> {
-  const nearby: Suggestion[] = [];
-  const distant: Suggestion[] = [];
-  for (const search of searches) {
-    const suggestions = isDistant(search.city, search.origin)
-      ? distant
-      : nearby;
-    suggestions.push(...(await searchCity(search)));
-  }
-  return nearby.length > 0
-    ? [
-        ...nearby,
-        ...distant.map(suggestion => ({ ...suggestion, isGuess: true })),
-      ]
-    : distant;
+  const distantSearches = searches.filter(({ city, origin }) =>
+    isDistant(city, origin)
+  );
+  const nearbySearches = searches.filter(
+    search => !distantSearches.includes(search)
+  );
+  if (nearbySearches.length === 0) return searchLeniently(distantSearches);
+  const nearby = await searchLeniently(nearbySearches);
+  const distant = await searchEachCity(distantSearches);
+  if (nearby.length === 0) return distant;
+  return [
+    ...nearby,
+    ...distant.map(suggestion => ({ ...suggestion, isGuess: true })),
+  ];
 }
 
 export async function searchPlaces(
@@ -101,6 +115,9 @@ export async function searchPlaces(
   text: string,
   position: Coordinate | null
 ): Promise<PlaceResult[]> {
+  const coordinate = parseCoordinate(text);
+  if (coordinate) return [await reverseGeocode(context, coordinate)];
+
   const cities = await loadActiveCityIndexes(context);
   const suggestions = await searchCities(
     cities.map(city => ({

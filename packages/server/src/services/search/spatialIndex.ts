@@ -1,7 +1,7 @@
 // An immutable R-tree of items with bounding boxes, queried in meters.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import Flatbush from 'flatbush';
-import { computeBounds } from '../cities/bounds.ts';
+import type { Bounds } from '../cities/bounds.ts';
 import { getLongitudeScale, METERS_PER_DEGREE } from './geometry.ts';
 
 export class SpatialIndex<Item> {
@@ -11,11 +11,11 @@ export class SpatialIndex<Item> {
   /** One scale for the whole index is accurate enough for a city. */
   private longitudeScale = 0;
 
-  constructor(items: Item[], getCoordinates: (item: Item) => Coordinate[]) {
+  constructor(items: Item[], getBounds: (item: Item) => Bounds) {
     this.items = items;
     this.tree = items.length > 0 ? new Flatbush(items.length) : null;
     for (const item of items) {
-      const { west, south, east, north } = computeBounds(getCoordinates(item));
+      const { west, south, east, north } = getBounds(item);
       this.longitudeScale ||= getLongitudeScale(south);
       this.tree?.add(
         west * this.longitudeScale,

@@ -16,8 +16,8 @@ export interface NamedPlace extends MapFeature {
 
 const AIRPORT_CODE_BONUS = 0.4;
 const ENCYCLOPEDIA_BONUS = 0.15;
-const MAX_SIZE_BONUS = 0.15;
-const FULL_SIZE_BONUS_RADIUS_M = 600;
+const MAX_SIZE_BONUS = 0.3;
+const FULL_SIZE_BONUS_RADIUS_M = 1200;
 const DUPLICATE_DISTANCE_M = 60;
 /** The platforms, halls and entrances of a station are mapped separately. */
 const DUPLICATE_STATION_DISTANCE_M = 300;

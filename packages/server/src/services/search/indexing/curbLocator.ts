@@ -1,6 +1,7 @@
 // Finds the nearest point where a car may stop.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import { computeBounds } from '../../cities/bounds.ts';
 import type { MapWay, Tags } from '../../cities/mapData.ts';
 import { groupBy } from '../collections.ts';
 import {
@@ -88,7 +89,7 @@ export class CurbLocator {
     )
       .filter(road => allowsStopping(road.tags))
       .flatMap(road => listSegments(road.coordinates));
-    this.segments = new SpatialIndex(segments, segment => segment);
+    this.segments = new SpatialIndex(segments, computeBounds);
   }
 
   /** Returns `point` itself if the map has no roads. */

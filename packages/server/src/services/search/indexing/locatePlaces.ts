@@ -1,6 +1,7 @@
 // Decides where a car should go for each named place, and which address describes it.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import { computeBounds } from '../../cities/bounds.ts';
 import { findMinimum } from '../collections.ts';
 import { isInsideOutline, projectOntoLines } from '../geometry.ts';
 import { SpatialIndex } from '../spatialIndex.ts';
@@ -102,7 +103,7 @@ export function locatePlaces(
   const terminals = places.filter(place => place.category === 'terminal');
   const mainEntrances = new SpatialIndex<Coordinate>(
     context.mapData.nodes.filter(node => node.tags.entrance === 'main'),
-    entrance => [entrance]
+    entrance => computeBounds([entrance])
   );
 
   return places.map(place => {

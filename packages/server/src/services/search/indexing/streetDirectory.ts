@@ -1,6 +1,7 @@
 // Resolves the street name of an address, however the mapper spelled it, to a street.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import { computeBounds } from '../../cities/bounds.ts';
 import { findMinimum, groupBy } from '../collections.ts';
 import {
   computeExtent,
@@ -47,7 +48,7 @@ export class StreetDirectory {
       mappedStreets.flatMap(street =>
         street.lines.flatMap(listSegments).map(segment => ({ street, segment }))
       ),
-      ({ segment }) => segment
+      ({ segment }) => computeBounds(segment)
     );
   }
 

@@ -120,24 +120,34 @@ function assignTerms(
   return assignments;
 }
 
+function isWordTyped(assignments: Assignment[], wordIndex: number): boolean {
+  return assignments.some(
+    ({ target, position }) => target === 'name' && position === wordIndex
+  );
+}
+
 /** The cost of the words of `name` that were not typed; infinite if nothing identifies it. */
 function computeOmissionCost(
   terms: Term[],
   name: Word[],
   assignments: Assignment[]
 ): number {
-  const isTyped = (index: number) =>
-    assignments.some(
-      ({ target, position }) => target === 'name' && position === index
-    );
   const wordsCost = name.reduce(
-    (sum, word, index) => (isTyped(index) ? sum : sum + word.missingCost),
+    (sum, word, index) =>
+      isWordTyped(assignments, index) ? sum : sum + word.missingCost,
     0
   );
   if (wordsCost === 0) return name.length > 0 ? 0 : Infinity;
 
-  if (name.some((word, index) => word.isDistinctive && isTyped(index))) {
-    const hasFirstWord = isTyped(name.findIndex(word => word.isDistinctive));
+  if (
+    name.some(
+      (word, index) => word.isDistinctive && isWordTyped(assignments, index)
+    )
+  ) {
+    const hasFirstWord = isWordTyped(
+      assignments,
+      name.findIndex(word => word.isDistinctive)
+    );
     return wordsCost + (hasFirstWord ? 0 : COSTS.missingFirstWord);
   }
   const isCategorySearch = terms.some(
@@ -167,11 +177,16 @@ export function compareName(
     : COSTS.alternativeName;
   const nameCost =
     omissionCost + (name === entry.names[0] ? 0 : alternativeCost);
+  // "oak" alone means Oak Street, but "oak park" means the park before Oak Park Road.
+  const minUnfinishedCost =
+    entry.entry.category === 'street' && terms.length > 1
+      ? COSTS.missingCommonWord
+      : COSTS.missingWord;
   return {
     score: -assignments.reduce((sum, { cost }) => sum + cost, nameCost),
     completionCost:
       (isUnfinished ? COSTS.unfinishedWord : 0) +
-      (omissionCost >= COSTS.missingWord ? COSTS.unfinishedName : 0),
+      (omissionCost >= minUnfinishedCost ? COSTS.unfinishedName : 0),
     isGuess: assignments.some(
       ({ cost, isSkippedLastWord }) =>
         cost >= MIN_GUESS_COST || isSkippedLastWord

@@ -40,7 +40,7 @@ export const COSTS = {
   interpolatedNumber: 0.3,
   unknownNumber: 0.42,
   unusualReading: 0.5,
-  missingConnector: 0.3,
+  missingConnector: 0.15,
 
   perDistanceDoubling: 0.09,
 

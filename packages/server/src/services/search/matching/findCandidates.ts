@@ -74,9 +74,10 @@ export function findCandidates(
   for (const wordSets of deduplicateBy(filters, sets =>
     sets.map(words => words.length).join()
   )) {
-    const ids = intersectEntryIds(wordSets, idLimit).filter(
-      id => !entryIds || entryIds.has(id)
-    );
+    const matchingIds = intersectEntryIds(wordSets, idLimit);
+    const ids = entryIds
+      ? matchingIds.filter(id => entryIds.has(id))
+      : matchingIds;
     if (ids.length <= MAX_CANDIDATE_COUNT) {
       candidateIds.push(...ids);
       break;

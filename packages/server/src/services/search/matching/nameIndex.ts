@@ -4,7 +4,8 @@ import type { SearchEntry } from '../searchEntry.ts';
 import type { Lexicon } from '../text/lexicon.ts';
 import { COSTS } from './costs.ts';
 import { ProminenceTable } from './prominenceTable.ts';
-import { Vocabulary, type Word } from './vocabulary.ts';
+import { listSpellings, sortSpellings } from './spellings.ts';
+import { Vocabulary, type Spelling, type Word } from './vocabulary.ts';
 
 export interface IndexedEntry {
   entry: SearchEntry;
@@ -30,6 +31,7 @@ export class NameIndexBuilder {
   private readonly lexicon: Lexicon;
   private readonly fillerWords: Set<string>;
   private readonly entries: IndexedEntry[] = [];
+  private readonly spellings: Spelling[] = [];
   private readonly wordsByText = new Map<string, Word>();
   private readonly wordsByPhrase = new Map<string, Word[]>();
   private readonly wordsByCategory = new Map<Category, Word[]>();
@@ -58,14 +60,14 @@ export class NameIndexBuilder {
     this.entries.push({ entry, names, categoryWords, locationWords });
   }
 
-  buildIndex(): NameIndex {
+  async buildIndex(): Promise<NameIndex> {
     return {
       entries: this.entries,
       streetCount: this.entries.filter(
         ({ entry }) => entry.category === 'street'
       ).length,
       prominence: new ProminenceTable(this.entries.map(({ entry }) => entry)),
-      vocabulary: new Vocabulary([...this.wordsByText.values()], this.lexicon),
+      vocabulary: new Vocabulary(await sortSpellings(this.spellings)),
     };
   }
 
@@ -97,7 +99,10 @@ export class NameIndexBuilder {
   }
 
   private internWord(text: string): Word {
-    const word = this.wordsByText.get(text) ?? this.createWord(text);
+    const knownWord = this.wordsByText.get(text);
+    if (knownWord) return knownWord;
+    const word = this.createWord(text);
+    this.spellings.push(...listSpellings(this.lexicon, word));
     this.wordsByText.set(text, word);
     return word;
   }
@@ -112,7 +117,7 @@ export class NameIndexBuilder {
       : COSTS.missingWord;
     return {
       text,
-      isDistinctive: !isStopWord && !isGeneric,
+      isDistinctive: this.lexicon.isDistinctive(text),
       isStopWord,
       isFiller,
       missingCost: isStopWord ? COSTS.missingStopWord : contentWordCost,

@@ -1,7 +1,6 @@
 // Finds the words of a city that a typed word may stand for.
 import { LRUCache } from 'lru-cache';
-import { computeEditDistances } from '../text/editDistance.ts';
-import type { Lexicon } from '../text/lexicon.ts';
+import { EditDistanceCalculator } from '../text/editDistance.ts';
 import { COSTS } from './costs.ts';
 
 export interface Word {
@@ -34,7 +33,7 @@ export interface WordLookup {
   entryCount: number;
 }
 
-interface Spelling {
+export interface Spelling {
   text: string;
   word: Word;
   cost: number;
@@ -58,15 +57,17 @@ function hasAtMostBits(mask: number, maxCount: 1 | 2): boolean {
   return (maxCount === 1 ? withoutOneBit : withoutTwoBits) === 0;
 }
 
+function computeTotalCost({ cost, isPrefix }: WordMatch): number {
+  return cost + (isPrefix ? COSTS.unfinishedWord : 0);
+}
+
 function keepCheaperMatch(
   matches: Map<Word, WordMatch>,
   word: Word,
   match: WordMatch
 ): void {
-  const computeTotal = ({ cost, isPrefix }: WordMatch) =>
-    cost + (isPrefix ? COSTS.unfinishedWord : 0);
   const previous = matches.get(word);
-  if (!previous || computeTotal(match) < computeTotal(previous))
+  if (!previous || computeTotalCost(match) < computeTotalCost(previous))
     matches.set(word, match);
 }
 
@@ -80,16 +81,8 @@ export class Vocabulary {
     memoMethod: text => this.computeLookup(text),
   });
 
-  constructor(words: Word[], lexicon: Lexicon) {
-    this.spellings = words
-      .flatMap(word =>
-        lexicon.listSpellings(word.text).map(text => ({
-          text,
-          word,
-          cost: word.text.startsWith(text) ? 0 : COSTS.synonym,
-        }))
-      )
-      .sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text));
+  constructor(sortedSpellings: Spelling[]) {
+    this.spellings = sortedSpellings;
     this.characterMasks = Int32Array.from(this.spellings, ({ text }) =>
       computeCharacterMask(text)
     );
@@ -162,11 +155,12 @@ export class Vocabulary {
 
   private addTypoMatches(typed: string, matches: Map<Word, WordMatch>): void {
     const maxEdits = typed.length >= MIN_SECOND_TYPO_LENGTH ? 2 : 1;
+    const calculator = new EditDistanceCalculator(typed, maxEdits);
     for (const { text, word, cost } of this.listTypoCandidates(
       typed,
       maxEdits
     )) {
-      const { toWord, toPrefix } = computeEditDistances(typed, text, maxEdits);
+      const { toWord, toPrefix } = calculator.computeDistances(text);
       // A mistyped prefix with another first letter would match too much.
       const isPrefix = toPrefix < toWord && text[0] === typed[0];
       const editCount = isPrefix ? toPrefix : toWord;

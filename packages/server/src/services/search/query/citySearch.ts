@@ -17,18 +17,21 @@ export interface CitySearch extends ParsedQuery {
   city: CityIndex;
   /** Nearness is measured from here. */
   origin: Coordinate;
-  /** Whether one word of the subject may match nothing. */
+  /** Whether one word of the subject, or a remark after it, may match nothing. */
   allowsUnknownWord: boolean;
 }
 
 export interface Suggestion extends Relevance {
   place: FoundPlace;
+  /** `score` without importance, nearness and the cost of a house number. */
+  textScore: number;
 }
 
 const MAX_LENIENT_VARIANT_COUNT = 4;
+const MIN_REMARK_WORD_COUNT = 2;
 
-/** `tokens` with one of them ignored. The rarest words are the likeliest mistakes. */
-function listLenientVariants({ names }: CityIndex, tokens: Token[]): Token[][] {
+/** The rarest words are the likeliest mistakes. */
+function ignoreOneWord({ names }: CityIndex, tokens: Token[]): Token[][] {
   if (tokens.length < 2) return [];
   const countEntries = ({ text }: Token) =>
     names.vocabulary.lookUpWord(text).entryCount;
@@ -38,6 +41,19 @@ function listLenientVariants({ names }: CityIndex, tokens: Token[]): Token[][] {
     .map(token =>
       tokens.with(tokens.indexOf(token), { ...token, role: 'ignored' })
     );
+}
+
+/** Requires only the start of a name, which a remark may follow: "w oak st back door". */
+function ignoreRemark({ lexicon }: CityIndex, tokens: Token[]): Token[][] {
+  const nameIndex = tokens.findIndex(({ text }) => lexicon.isDistinctive(text));
+  if (nameIndex === -1 || tokens.length - nameIndex <= MIN_REMARK_WORD_COUNT) {
+    return [];
+  }
+  return [
+    tokens.map((token, index) =>
+      index > nameIndex ? { ...token, role: 'ignored' } : token
+    ),
+  ];
 }
 
 /** Matches `tokens`, followed by the qualifiers of the query. */
@@ -52,9 +68,10 @@ export function matchPhrase(
     qualifiers.join(' '),
     'optional'
   );
-  return (
-    allowsUnknownWord ? listLenientVariants(city, tokens) : [tokens]
-  ).flatMap(variant =>
+  const variants = allowsUnknownWord
+    ? [...ignoreOneWord(city, tokens), ...ignoreRemark(city, tokens)]
+    : [tokens];
+  return variants.flatMap(variant =>
     matchEntries(city.names, [...variant, ...qualifierTokens], {
       ...scope,
       origin,

@@ -1,4 +1,5 @@
 // The ways to divide a query into a house number and a street.
+import type { CityIndex } from '../cityIndex.ts';
 import { COSTS } from '../matching/costs.ts';
 import type { Token } from '../matching/terms.ts';
 import { parseHouseNumbers, type HouseNumber } from '../text/houseNumber.ts';
@@ -19,6 +20,7 @@ const POSTCODE_LENGTH = 5;
 // Captures a number and, without consuming it, what may extend it: "-855", " 1/2", " bis" or " b".
 const NUMBER =
   /(?<![\p{L}\d]|\d[-/])\d+(?:bis|ter|\p{L})?(?![\p{L}\d])(?=((?: ?[-/] ?\d+\p{L}?| \d\/\d| bis| ter|[ -]\p{L})(?![\p{L}\d']))?)/gu;
+const LETTER_BEFORE_STREET = /(?<=^\d+)\p{L}(?= \S)/u;
 
 function readStreet(lexicon: Lexicon, before: string, after: string) {
   const leadingTokens = tokenizePhrase(lexicon, before, 'required');
@@ -43,10 +45,10 @@ function readStreet(lexicon: Lexicon, before: string, after: string) {
   ];
 }
 
-export function listAddressReadings({
-  subject,
-  city: { lexicon, area },
-}: CitySearch): AddressReading[] {
+function readNumbers(
+  { lexicon, area }: CityIndex,
+  subject: string
+): AddressReading[] {
   return [...subject.matchAll(NUMBER)]
     .slice(0, MAX_NUMBER_COUNT)
     .flatMap(match => {
@@ -71,4 +73,16 @@ export function listAddressReadings({
         }
       );
     });
+}
+
+export function listAddressReadings({
+  subject,
+  city,
+}: CitySearch): AddressReading[] {
+  // The letter in "650w 41st" may be a direction instead of a suffix.
+  const [letter = ''] = LETTER_BEFORE_STREET.exec(subject) ?? [];
+  const spacings = city.lexicon.genericWords.has(letter)
+    ? [subject, subject.replace(LETTER_BEFORE_STREET, ' $&')]
+    : [subject];
+  return spacings.flatMap(spacing => readNumbers(city, spacing));
 }

@@ -11,13 +11,18 @@ export interface ParsedQuery {
 }
 
 const MAX_PHRASE_TOKEN_COUNT = 20;
-const SECTION_SEPARATOR = /[,;\n،、]/;
+const SECTION_SEPARATOR = /[,;(\n،、]/;
 const LETTER = /\p{L}/u;
 const BARE_HOUSE_NUMBER = /^(?:n[or]?\.?|#)? ?\d{1,4} ?(?:\p{L}|bis)?$/u;
 // Five digits after a house number, or a British or Canadian outward code after a word.
 const POSTCODE_START =
-  /(?<=\b\d+[a-z]?\b.*) (?=\d{5})|(?<=\p{L}.*) (?=[a-z]{1,2}\d[a-z\d]?\b)/u;
-const HASH_UNIT = /# ?\w+ ?-?/;
+  /(?<=\b\d+[a-z]?\b.*) (?=(?:[a-z]{1,2}-)?\d{5})|(?<=\p{L}.*) (?=[a-z]{1,2}\d[a-z\d]?\b)/u;
+// "#402", or the start of "PH2-855". "Carrera 7 # 32-16" ends in a house number.
+const UNNAMED_UNIT =
+  /# ?\w+\b(?! ?- ?\d+ ?(?:,|$)) ?-?|^[a-z]{1,2}\d+ ?- ?(?=\d)/;
+// English in every city, because the app is in English.
+const REQUEST_PHRASE =
+  /^ ?(?:(?:take me|go|drive) to )?(?:(?:the )?(?:nearest|closest) )?| (?:near me|nearby|please) ?$/g;
 
 function extractUnit(
   text: string,
@@ -27,7 +32,7 @@ function extractUnit(
   const wordUnit = new RegExp(
     `\\b(?:${unitWords})\\b[ .#]*(?:\\d+[a-z]?|[a-z]\\d*)\\b ?-?`
   );
-  for (const pattern of unitWords ? [wordUnit, HASH_UNIT] : [HASH_UNIT]) {
+  for (const pattern of unitWords ? [wordUnit, UNNAMED_UNIT] : [UNNAMED_UNIT]) {
     const unit = pattern.exec(text)?.[0];
     const remainder = text.replace(pattern, ' ');
     // Without another number, "#12" is the house number and "Unit 5" is a name.
@@ -37,7 +42,10 @@ function extractUnit(
 }
 
 export function parseQuery(text: string, lexicon: Lexicon): ParsedQuery {
-  const { remainder, unit } = extractUnit(separateWords(text), lexicon);
+  const { remainder, unit } = extractUnit(
+    separateWords(text).replace(REQUEST_PHRASE, ''),
+    lexicon
+  );
   const sections = remainder
     .replace(POSTCODE_START, ',')
     .split(SECTION_SEPARATOR)

@@ -101,6 +101,7 @@ async function suggestForReading(
             street.importance,
             computeDistanceM(origin, match.point)
           ),
+        textScore,
         isGuess: isGuess || isEstimate || reading.cost > 0,
         completionCost,
         place: {

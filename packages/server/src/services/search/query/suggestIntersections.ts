@@ -4,6 +4,7 @@ import { COSTS } from '../matching/costs.ts';
 import { matchEntries } from '../matching/matchEntries.ts';
 import { computeProminence, selectBest } from '../matching/ranking.ts';
 import type { Token } from '../matching/terms.ts';
+import type { Lexicon } from '../text/lexicon.ts';
 import {
   matchPhrase,
   RESULT_COUNT,
@@ -15,11 +16,15 @@ import { tokenizePhrase } from './parseQuery.ts';
 const FIRST_STREET_COUNT = 20;
 const MAX_TOKEN_COUNT = 12;
 
+interface StreetPair {
+  firstTokens: Token[];
+  secondTokens: Token[];
+  cost: number;
+}
+
 function suggestForStreets(
   search: CitySearch,
-  firstTokens: Token[],
-  secondTokens: Token[],
-  cost: number
+  { firstTokens, secondTokens, cost }: StreetPair
 ): Suggestion[] {
   const { city, origin } = search;
   const firstMatches = selectBest(
@@ -48,6 +53,7 @@ function suggestForStreets(
         score:
           textScore +
           computeProminence(importance, computeDistanceM(origin, point)),
+        textScore,
         isGuess: first.isGuess || second.isGuess || cost > 0,
         completionCost: second.completionCost,
         place: {
@@ -62,36 +68,79 @@ function suggestForStreets(
   );
 }
 
-/** With `allowsMissingConnector`, "robson burrard" is divided at every word. */
+/** Removes the first two words of "the corner of Oak and Main". */
+function removeIntroduction(lexicon: Lexicon, tokens: Token[]): Token[] {
+  const isConnector = ({ text }: Token) => lexicon.connectors.has(text);
+  const nameIndex = tokens.findIndex(
+    token => !isConnector(token) && !lexicon.stopWords.has(token.text)
+  );
+  return tokens.slice(
+    tokens.slice(0, nameIndex).findLastIndex(isConnector) + 1
+  );
+}
+
+function splitAtConnectors(lexicon: Lexicon, tokens: Token[]): StreetPair[] {
+  return tokens.flatMap(({ text }, index) =>
+    lexicon.connectors.has(text)
+      ? {
+          firstTokens: tokens.slice(0, index),
+          secondTokens: tokens.slice(index + 1),
+          cost: 0,
+        }
+      : []
+  );
+}
+
+function splitAtEveryWord(lexicon: Lexicon, tokens: Token[]): StreetPair[] {
+  // A trailing stop word may be the start of a connector.
+  if (lexicon.stopWords.has(tokens.at(-1)?.text ?? '')) return [];
+  // "12 oak" is more likely an address than 12th Avenue at Oak Street.
+  const cost = tokens.some(({ text }) => /^\d+$/.test(text))
+    ? COSTS.unusualReading
+    : COSTS.missingConnector;
+  const hasName = (streetTokens: Token[]) =>
+    streetTokens.some(({ text }) => lexicon.isDistinctive(text));
+  return tokens
+    .map((_token, index) => ({
+      firstTokens: tokens.slice(0, index),
+      secondTokens: tokens.slice(index),
+      cost,
+    }))
+    .filter(pair => hasName(pair.firstTokens) && hasName(pair.secondTokens));
+}
+
 export function suggestIntersections(
   search: CitySearch,
   { allowsMissingConnector }: { allowsMissingConnector: boolean }
 ): Suggestion[] {
   const { lexicon } = search.city;
-  const isConnector = (token: Token) => lexicon.connectors.has(token.text);
-  // A leading connector is an introduction: "corner of Oak and Main".
-  const tokens = tokenizePhrase(lexicon, search.subject, 'required').filter(
-    (token, index) => index > 0 || !isConnector(token)
+  const tokens = removeIntroduction(
+    lexicon,
+    tokenizePhrase(lexicon, search.subject, 'required')
   );
   if (tokens.length > MAX_TOKEN_COUNT) return [];
-  // A trailing stop word may be the start of a connector.
-  const shouldTryEveryWord =
-    allowsMissingConnector &&
-    !tokens.some(isConnector) &&
-    !lexicon.stopWords.has(tokens.at(-1)?.text ?? '');
+  const connectedPairs = splitAtConnectors(lexicon, tokens);
+  const pairs =
+    connectedPairs.length === 0 && allowsMissingConnector
+      ? splitAtEveryWord(lexicon, tokens)
+      : connectedPairs;
+  return selectBest(
+    pairs.flatMap(pair => suggestForStreets(search, pair)),
+    RESULT_COUNT
+  );
+}
 
-  const suggestions = tokens.flatMap((token, index) => {
-    const firstTokens = tokens.slice(0, index);
-    if (isConnector(token))
-      return suggestForStreets(search, firstTokens, tokens.slice(index + 1), 0);
-    return shouldTryEveryWord
-      ? suggestForStreets(
-          search,
-          firstTokens,
-          tokens.slice(index),
-          COSTS.missingConnector
-        )
-      : [];
-  });
-  return selectBest(suggestions, RESULT_COUNT);
+/** Reads the first qualifier as a cross street: "Oak St, Main St". */
+export function suggestCommaIntersections(search: CitySearch): Suggestion[] {
+  const { lexicon } = search.city;
+  const [crossStreet, ...qualifiers] = search.qualifiers;
+  if (!crossStreet) return [];
+  return suggestForStreets(
+    { ...search, qualifiers },
+    {
+      firstTokens: tokenizePhrase(lexicon, search.subject, 'required'),
+      secondTokens: tokenizePhrase(lexicon, crossStreet, 'required'),
+      cost: COSTS.missingConnector,
+    }
+  );
 }

@@ -1,44 +1,71 @@
-/**
- * Counts the insertions, deletions, substitutions and transpositions that turn
- * `typed` into `word`, and into the closest prefix of `word`. Counts above
- * `maxEdits` are not exact.
- */
-export function computeEditDistances(
-  typed: string,
-  word: string,
-  maxEdits: number
-) {
-  let rowBeforePrevious: number[] = [];
-  let previousRow: number[] = [];
-  for (let column = 0; column <= word.length; column++)
-    previousRow.push(column);
+/** Counts insertions, deletions, substitutions and transpositions from one typed word to many others. */
+export class EditDistanceCalculator {
+  private readonly typed: string;
+  private readonly maxEdits: number;
+  /** A row for each prefix of the other word, and a column for each prefix of `typed`. */
+  private readonly table: Uint16Array;
+  /** The last prefix that was too far from `typed`. Sorted words often repeat it. */
+  private rejectedPrefix: string | null = null;
 
-  for (let row = 1; row <= typed.length; row++) {
-    const currentRow = [row];
-    for (let column = 1; column <= word.length; column++) {
-      const isEqual = typed[row - 1] === word[column - 1];
+  constructor(typed: string, maxEdits: number) {
+    this.typed = typed;
+    this.maxEdits = maxEdits;
+    const width = typed.length + 1;
+    // Cells more than `maxEdits` from the diagonal keep this value.
+    this.table = new Uint16Array((width + maxEdits) * width).fill(maxEdits + 1);
+    for (let index = 0; index <= maxEdits; index++) {
+      this.table[index] = index;
+      this.table[index * width] = index;
+    }
+  }
+
+  /** The edits to `word` and to its closest prefix. Counts above `maxEdits` are not exact. */
+  computeDistances(word: string): { toWord: number; toPrefix: number } {
+    const { typed, maxEdits, table } = this;
+    if (this.rejectedPrefix && word.startsWith(this.rejectedPrefix)) {
+      return { toWord: Infinity, toPrefix: Infinity };
+    }
+    const width = typed.length + 1;
+    let toWord = Infinity;
+    let toPrefix = Infinity;
+    for (let row = 1; row <= word.length; row++) {
+      if (this.fillRow(word, row) > maxEdits) {
+        if (toPrefix > maxEdits) this.rejectedPrefix = word.slice(0, row);
+        return { toWord: Infinity, toPrefix };
+      }
+      toWord = table[row * width + typed.length] ?? Infinity;
+      toPrefix = Math.min(toPrefix, toWord);
+    }
+    return { toWord, toPrefix };
+  }
+
+  /** Returns the smallest count in the row. */
+  private fillRow(word: string, row: number): number {
+    const { typed, maxEdits, table } = this;
+    const width = typed.length + 1;
+    const lastColumn = Math.min(typed.length, row + maxEdits);
+    let minCount = maxEdits + 1;
+    for (
+      let column = Math.max(1, row - maxEdits);
+      column <= lastColumn;
+      column++
+    ) {
+      const cell = row * width + column;
+      const isEqual = word.charCodeAt(row - 1) === typed.charCodeAt(column - 1);
       const isTransposed =
         row > 1 &&
         column > 1 &&
-        typed[row - 1] === word[column - 2] &&
-        typed[row - 2] === word[column - 1];
-      currentRow.push(
-        Math.min(
-          (previousRow[column] ?? 0) + 1,
-          (currentRow[column - 1] ?? 0) + 1,
-          (previousRow[column - 1] ?? 0) + (isEqual ? 0 : 1),
-          isTransposed ? (rowBeforePrevious[column - 2] ?? 0) + 1 : row + column
-        )
+        word.charCodeAt(row - 1) === typed.charCodeAt(column - 2) &&
+        word.charCodeAt(row - 2) === typed.charCodeAt(column - 1);
+      const count = Math.min(
+        (table[cell - width] ?? 0) + 1,
+        (table[cell - 1] ?? 0) + 1,
+        (table[cell - width - 1] ?? 0) + (isEqual ? 0 : 1),
+        (isTransposed ? (table[cell - 2 * width - 2] ?? 0) : maxEdits) + 1
       );
+      table[cell] = count;
+      minCount = Math.min(minCount, count);
     }
-    if (currentRow.every(editCount => editCount > maxEdits)) {
-      return { toWord: Infinity, toPrefix: Infinity };
-    }
-    rowBeforePrevious = previousRow;
-    previousRow = currentRow;
+    return minCount;
   }
-  return {
-    toWord: previousRow[word.length] ?? 0,
-    toPrefix: Math.min(...previousRow),
-  };
 }

@@ -14,6 +14,11 @@ const TABLES_BY_LANGUAGE: Record<string, LanguageTable> = {
   fr: FRENCH,
 };
 const MIN_COMPOUND_STEM_LENGTH = 3;
+// From 1. "I" and "X" are left out, because in a name they are usually letters.
+const ROMAN_NUMERALS =
+  '- ii iii iv v vi vii viii ix - xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii'.split(
+    ' '
+  );
 
 type WordListName = Exclude<
   keyof LanguageTable,
@@ -27,10 +32,13 @@ export class Lexicon {
   readonly unitWords: Set<string>;
 
   private readonly tables: LanguageTable[];
+  private readonly categoryWords: Set<string>;
   private readonly compoundSuffixes: string[];
   private readonly ordinalSuffixes: string[];
   private readonly synonymsByWord = new Map<string, string[]>();
-  private readonly numeralsByWord = new Map<string, string>();
+  private readonly numeralsByWord = new Map(
+    ROMAN_NUMERALS.map((word, index) => [word, String(index + 1)])
+  );
 
   constructor(languages: string[]) {
     this.tables = languages.flatMap(code => TABLES_BY_LANGUAGE[code] ?? []);
@@ -38,6 +46,11 @@ export class Lexicon {
     this.stopWords = new Set(['&', ...this.listGroups('stopWords').flat()]);
     this.connectors = new Set(['&', ...this.listGroups('connectors').flat()]);
     this.unitWords = new Set(this.listGroups('unitWords').flat());
+    this.categoryWords = new Set(
+      [ENGLISH, ...this.tables].flatMap(table =>
+        this.splitFoldedWords(Object.values(table.categoryWords).join(' '))
+      )
+    );
     this.compoundSuffixes = this.listGroups('compoundSuffixes').flat();
     this.ordinalSuffixes = ['', ...this.listGroups('ordinalSuffixes').flat()];
 
@@ -59,6 +72,8 @@ export class Lexicon {
   /** "Hauptstraße" becomes ["haupt", "strasse"] in a German-speaking city. */
   tokenize(text: string): string[] {
     return this.splitFoldedWords(text).flatMap(word => {
+      // "Hauptbahnhof" stays whole, or it would lose its abbreviation.
+      if (this.synonymsByWord.has(word)) return word;
       const suffix = this.compoundSuffixes.find(
         candidate =>
           word.endsWith(candidate) &&
@@ -66,6 +81,11 @@ export class Lexicon {
       );
       return suffix ? [word.slice(0, -suffix.length), suffix] : word;
     });
+  }
+
+  /** False for stop words, street types, directions and titles. */
+  isDistinctive(word: string): boolean {
+    return !this.stopWords.has(word) && !this.genericWords.has(word);
   }
 
   /** Every way to write `word`, itself included: "12th", "12", "twelfth". */
@@ -76,7 +96,8 @@ export class Lexicon {
       : [];
     const synonyms = this.synonymsByWord.get(numeral ?? word) ?? [];
     const singular = word.replace(/(?<=[a-z]{3})s$/, '');
-    return [...new Set([word, singular, ...synonyms, ...ordinals])];
+    const plural = this.categoryWords.has(word) ? `${word}s` : word;
+    return [...new Set([word, singular, plural, ...synonyms, ...ordinals])];
   }
 
   /** The same words for "W 12th Ave" and "West Twelfth Avenue". */

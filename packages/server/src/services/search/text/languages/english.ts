@@ -20,7 +20,7 @@ export const ENGLISH: LanguageTable = {
     international/intl national/natl university/univ/uni building/bldg heights/hts gardens/gdns
     grove/gr point/pt park/pk bridge/br market/mkt mountain/mtn company/co department/dept`,
   stopWords: 'the a an of and & at in on by for to near no',
-  connectors: 'and at x corner',
+  connectors: 'and at x corner cnr intersection',
   unitWords: 'apartment apt unit suite ste flat floor fl room rm',
   numberWords: `first/one second/two third/three fourth/four fifth/five sixth/six seventh/seven
     eighth/eight ninth/nine tenth/ten eleventh/eleven twelfth/twelve thirteenth fourteenth
@@ -29,7 +29,7 @@ export const ENGLISH: LanguageTable = {
   categoryWords: {
     airport: 'airport',
     terminal: 'terminal',
-    station: 'station train railway subway metro',
+    station: 'station train rail railway subway metro',
     ferry: 'ferry terminal',
     hospital: 'hospital emergency',
     stadium: 'stadium arena',
@@ -44,11 +44,17 @@ export const ENGLISH: LanguageTable = {
     library: 'library',
     school: 'school',
     restaurant: 'restaurant',
-    cafe: 'cafe coffee',
+    cafe: 'cafe coffee shop',
     bar: 'bar pub',
-    supermarket: 'supermarket grocery',
+    supermarket: 'supermarket grocery store',
     pharmacy: 'pharmacy drugstore chemist',
     clinic: 'clinic',
+    dentist: 'dentist',
+    church: 'church',
+    police: 'police station',
+    postOffice: 'post office',
+    fuel: 'gas petrol station',
+    townHall: 'city town hall',
     bank: 'bank',
     gym: 'gym',
   },

@@ -5,13 +5,15 @@ export const FRENCH: LanguageTable = {
     allée/all impasse/imp quai/qu cours/crs passage/pass square/sq faubourg/fbg/fg promenade/prom
     esplanade/esp montée/mtée résidence/rés nord/n sud/s est/e ouest/o saint/st sainte/ste
     docteur/dr général/gal/gén maréchal/mal président/pdt mont/mt`,
-  synonyms: 'et/& porte/pte centre/ctre université/univ',
+  synonyms:
+    'et/& porte/pte centre/ctre université/univ grand/gd grande/gde rond/rd point/pt',
   stopWords: 'le la les l de du des d à au aux en sur et & no',
   connectors: 'et angle coin',
   unitWords: 'appartement appt app apt étage bâtiment bât escalier bureau',
   numberWords: `premier/première deuxième/deux troisième/trois quatrième/quatre cinquième/cinq
     sixième/six septième/sept huitième/huit neuvième/neuf dixième/dix onzième/onze douzième/douze
-    treizième/treize quatorzième/quatorze quinzième/quinze seizième/seize`,
+    treizième/treize quatorzième/quatorze quinzième/quinze seizième/seize dixseptième/dixsept
+    dixhuitième/dixhuit dixneuvième/dixneuf vingtième/vingt`,
   ordinalSuffixes: 'e er re ère ème ième',
   categoryWords: {
     airport: 'aéroport',
@@ -30,6 +32,12 @@ export const FRENCH: LanguageTable = {
     supermarket: 'supermarché',
     pharmacy: 'pharmacie',
     clinic: 'clinique',
+    dentist: 'dentiste',
+    church: 'église',
+    police: 'commissariat gendarmerie',
+    postOffice: 'poste',
+    fuel: 'station service',
+    townHall: 'mairie',
     bank: 'banque',
   },
 };

@@ -12,13 +12,13 @@ export const GERMAN: LanguageTable = {
   numberWords:
     'erste/eins zweite/zwei dritte/drei vierte/vier fünfte/fünf sechste/sechs siebte/sieben achte/acht neunte/neun zehnte/zehn',
   ordinalSuffixes: 'te ter ten',
-  compoundSuffixes:
-    'straße str platz gasse weg allee ring damm ufer chaussee brücke',
+  compoundSuffixes: `straße str platz gasse weg allee ring damm ufer chaussee brücke
+    bahnhof bhf kirche klinikum klinik krankenhaus museum stadion`,
   // "Müller" and "Mueller" both become "muller".
   foldSpelling: word => word.replace(/([aou])e/g, '$1'),
   categoryWords: {
     airport: 'flughafen',
-    station: 'bahnhof haltestelle',
+    station: 'bahnhof haltestelle sbahn sbahnhof ubahn ubahnhof',
     ferry: 'fähre',
     hospital: 'krankenhaus klinik spital',
     stadium: 'stadion',
@@ -33,6 +33,11 @@ export const GERMAN: LanguageTable = {
     supermarket: 'supermarkt',
     pharmacy: 'apotheke',
     clinic: 'arzt praxis',
+    dentist: 'zahnarzt',
+    church: 'kirche',
+    police: 'polizei',
+    fuel: 'tankstelle',
+    townHall: 'rathaus',
     gym: 'fitnessstudio',
   },
 };

@@ -18,7 +18,7 @@ export interface LanguageTable {
   /** The groups for 1, 2, 3 and so on, in order. */
   numberWords: string;
   ordinalSuffixes: string;
-  /** Street types that are written as one word with the name. */
+  /** Street types and kinds of place that are written as one word with the name. */
   compoundSuffixes?: string;
   /** Folds alternative spellings within a lowercase word without accents. */
   foldSpelling?: (word: string) => string;

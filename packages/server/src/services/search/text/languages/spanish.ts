@@ -9,7 +9,7 @@ export const SPANISH: LanguageTable = {
   synonyms:
     'y/& nuestra/ntra señora/sra francisco/fco estación/est universidad/univ',
   stopWords: 'el la los las de del al a en y & con no n num número',
-  connectors: 'y con esquina esq',
+  connectors: 'y con esquina esq cruce',
   unitWords:
     'piso puerta pta apartamento apto departamento depto dpto interior int oficina',
   numberWords: `primera/primero/uno segunda/segundo/dos tercera/tercero/tres cuarta/cuarto/cuatro
@@ -36,6 +36,12 @@ export const SPANISH: LanguageTable = {
     supermarket: 'supermercado',
     pharmacy: 'farmacia',
     clinic: 'clínica',
+    dentist: 'dentista',
+    church: 'iglesia parroquia',
+    police: 'policía comisaría',
+    postOffice: 'correos',
+    fuel: 'gasolinera',
+    townHall: 'ayuntamiento',
     bank: 'banco',
     gym: 'gimnasio',
   },
