@@ -1,6 +1,7 @@
 // Group commit: one batch is processed at a time, and the items that arrive
 // meanwhile form the next. An idle batcher adds no delay.
 import type { ServiceContext } from './context.ts';
+import { createUnavailableError } from './errors.ts';
 
 export type Batcher<Item, Result> = (items: Item[]) => Promise<Result>;
 
@@ -33,7 +34,12 @@ export function createBatcher<Item, Result>(
   };
 }
 
-/** Wraps a service function so that each server's concurrent calls share a batch. */
+const MAX_BACKLOG_ITEM_COUNT = 50_000;
+
+/**
+ * Wraps a service function so that each server's concurrent calls share a batch.
+ * An overloaded process rejects further calls instead of queuing without bound.
+ */
 export function batchServiceCalls<Item, Result>(
   processBatch: (context: ServiceContext, items: Item[]) => Promise<Result>,
   maxBatchSize: number
@@ -42,7 +48,12 @@ export function batchServiceCalls<Item, Result>(
     ServiceContext,
     Batcher<Item, Result>
   >();
-  return (context, items) => {
+  let backlogItemCount = 0;
+
+  return async (context, items) => {
+    if (backlogItemCount >= MAX_BACKLOG_ITEM_COUNT) {
+      throw createUnavailableError();
+    }
     const addToBatch =
       batchersByContext.get(context) ??
       createBatcher(
@@ -50,6 +61,12 @@ export function batchServiceCalls<Item, Result>(
         maxBatchSize
       );
     batchersByContext.set(context, addToBatch);
-    return addToBatch(items);
+
+    backlogItemCount += items.length;
+    try {
+      return await addToBatch(items);
+    } finally {
+      backlogItemCount -= items.length;
+    }
   };
 }

@@ -123,6 +123,15 @@ test.each([
   }
 );
 
+test('a fractional heading and ETA are rounded', async () => {
+  const { ride, riderSocket } = await startTrackedRide();
+  await postReports([buildReport(ride, { heading: 90.4, etaS: 59.6 })]);
+  expect(await riderSocket.waitForFrame('location')).toMatchObject({
+    heading: 90,
+    etaS: 60,
+  });
+});
+
 test('a position for a completed ride is dropped', async () => {
   const ride = await scenarios.createRideInStatus(
     await scenarios.createPayingRider(),

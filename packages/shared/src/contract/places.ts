@@ -25,7 +25,8 @@ export const coordinateQuerySchema = z.object({
   lon: createQueryNumberSchema(longitudeSchema),
 });
 
-export const headingSchema = z.number().int().min(0).max(360);
+// Rounded, because a GPS bearing has a fraction and must not fail its batch.
+export const headingSchema = z.number().min(0).max(360).overwrite(Math.round);
 
 export const placeSchema = z
   .object({ label: createTextSchema(1, 300), ...coordinateSchema.shape })

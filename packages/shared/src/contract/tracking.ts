@@ -12,9 +12,9 @@ export const driverLocationSchema = z.object({
   heading: headingSchema,
   etaS: z
     .number()
-    .int()
     .min(0)
     .max(MAX_ETA_S)
+    .overwrite(Math.round)
     .describe(
       'To the pickup until the car arrives, then to the final drop-off'
     ),

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createBatcher } from '../createBatcher.ts';
+import { batchServiceCalls, createBatcher } from '../createBatcher.ts';
 
 test('items that arrive during a batch form the next one', async () => {
   const addItems = createBatcher(async items => items, 10);
@@ -28,4 +28,17 @@ test('a failed batch does not fail the next', async () => {
   const addItems = createBatcher(processBatch, 10);
   await expect(addItems([1])).rejects.toThrow('first');
   expect(await addItems([2])).toBe('second');
+});
+
+test('a service call past the backlog limit is unavailable', async () => {
+  const context = {};
+  const addItems = batchServiceCalls(async () => 'stored', 1000);
+  const backlog = Array.from({ length: 50 }, () =>
+    addItems(context, Array(1000).fill(0))
+  );
+  await expect(addItems(context, [0])).rejects.toMatchObject({
+    code: 'unavailable',
+  });
+  await Promise.all(backlog);
+  expect(await addItems(context, [0])).toBe('stored');
 });

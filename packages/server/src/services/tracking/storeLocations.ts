@@ -18,9 +18,9 @@ const STORE_LOCATIONS_SQL = `
       (row_number() OVER (ORDER BY report.at, report.ordinal) - 1) / ${LOCATIONS_PER_NOTIFICATION} AS chunk
     FROM unnest(
       $1::uuid[], $2::uuid[], $3::float8[], $4::float8[],
-      $5::int[], $6::int[], $7::timestamptz[]
+      $5::int[], $6::int[], $7::text[], $7::text[]::timestamptz[]
     ) WITH ORDINALITY
-      AS report (ride_id, driver_id, lat, lon, heading, eta_s, at, ordinal)
+      AS report (ride_id, driver_id, lat, lon, heading, eta_s, at_text, at, ordinal)
     JOIN LATERAL (
       SELECT status, scheduled_for, promised_arrival_at, late_notice_at
       FROM rides WHERE id = report.ride_id AND driver_id = report.driver_id LIMIT 1
@@ -41,7 +41,7 @@ const STORE_LOCATIONS_SQL = `
   ), announced AS (
     SELECT set_config('synchronous_commit', 'off', true),
       pg_notify('${LOCATIONS_CHANNEL}', json_agg(
-        json_build_array(ride_id, driver_id, lat, lon, heading, eta_s, at)
+        json_build_array(ride_id, driver_id, lat, lon, heading, eta_s, at_text)
         ORDER BY at, ordinal
       )::text)
     FROM accepted GROUP BY chunk ORDER BY chunk
@@ -89,6 +89,6 @@ export function parseLocationsPayload(payload: string): LocationReport[] {
     lon,
     heading,
     etaS,
-    at: new Date(at).toISOString(),
+    at,
   }));
 }
