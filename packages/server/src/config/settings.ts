@@ -26,13 +26,21 @@ const numberSchema = z.coerce
 const integerSchema = numberSchema.int('must be an integer');
 const limitSchema = integerSchema.min(1, 'must be at least 1');
 
-const storageVariablesSchema = z.object({
-  DATABASE_URL: requiredTextSchema.pipe(
+// An unescaped "#", "?" or "/" makes part of the password parse as the host.
+const databaseUrlSchema = requiredTextSchema
+  .refine(
+    url => !/\/\/[^/?#]*[/?#][^=]*@/.test(url),
+    'must percent-encode its password: "#" is %23, "?" is %3F and "/" is %2F'
+  )
+  .pipe(
     z.url({
       protocol: /^postgres(ql)?$/,
       error: 'must look like postgres://user:password@host:5432/database',
     })
-  ),
+  );
+
+const storageVariablesSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
   DATA_DIR: requiredTextSchema,
 });
 

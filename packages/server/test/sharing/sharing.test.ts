@@ -94,7 +94,7 @@ describe('the follower page', () => {
     const visibleText = (await getPageText(path)).replace(/<[^>]*>/g, '');
 
     expect(visibleText).toMatch(
-      /Mara is on the way.*4 min.*En route.*Lucid Air.*EVN 204/s
+      /Mara is on the way.*4 min.*En route.*Aria Sedan.*EVN 204/s
     );
   });
 

@@ -11,7 +11,7 @@ export const TEST_DRIVER = {
   id: '5d1c7a52-3f0e-4b7a-9c41-0a6d2e8f1b01',
   firstName: 'Mara',
   rating: 4.9,
-  vehicleModel: 'Lucid Air',
+  vehicleModel: 'Aria Sedan',
   plate: 'EVN 204',
   photoUrl: null,
 };
