@@ -32,6 +32,7 @@ strong {
   font-size: 2.6875rem;
   font-weight: 500;
   line-height: 1.12;
+  overflow-wrap: normal;
   letter-spacing: -0.025em;
 }
 
@@ -48,7 +49,11 @@ strong {
   }
 
   svg {
-    display: block;
+    position: absolute;
+  }
+
+  line {
+    stroke: var(--accent);
   }
 
   path {
@@ -61,10 +66,16 @@ strong {
     stroke: var(--outline);
   }
 
-  text {
-    fill: var(--ink);
-    font-size: 14px;
-    dominant-baseline: central;
+  .labels {
+    display: grid;
+    align-items: center;
+  }
+
+  p {
+    margin-right: 20px;
+    font-size: 0.875rem;
+    line-height: 1;
+    white-space: nowrap;
   }
 
   .traveled {
@@ -72,13 +83,13 @@ strong {
     stroke-dasharray: var(--traveled) var(--length);
   }
 
-  .reached circle {
+  circle.reached {
     fill: var(--accent);
     stroke: var(--accent);
   }
 
-  .reached text {
-    fill: var(--muted);
+  p.reached {
+    color: var(--muted);
   }
 
   .car {

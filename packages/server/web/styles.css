@@ -178,7 +178,7 @@ body {
   border-radius: 22px 22px 0 0;
   background: var(--canvas);
   box-shadow:
-    0 0 0 1px var(--inset),
+    0 0 0 1px var(--raised),
     0 -4px 10px rgb(0 0 0 / 10%);
 }
 
@@ -200,7 +200,7 @@ body {
     overflow-y: auto;
     border-radius: 22px;
     box-shadow:
-      0 0 0 1px var(--inset),
+      0 0 0 1px var(--raised),
       0 2px 10px rgb(0 0 0 / 10%);
   }
 }

@@ -12,6 +12,7 @@ import {
   TRACK_CAR_SIZE,
   TRACK_DOT_RADIUS,
   TRACK_LABEL_LEFT,
+  TRACK_LABEL_TOP,
   TRACK_STROKE_WIDTH,
   type TrackLayout,
 } from '@evenfare/shared/tracking/arrivalTrack';
@@ -49,24 +50,41 @@ function renderArrival(trip: FollowedTrip, { nowMs }: TripViewer): Html {
 
 function renderTrack(layout: TrackLayout, progress: number): Html {
   const { height, length, path, dots } = computeTrackShape(layout);
-  const waypoints = dots.map(
+  const getClassName = (index: number) =>
+    index <= progress ? 'reached' : 'ahead';
+  const circles = dots.map(
     ({ x, y }, index) =>
-      html`<g class="${index <= progress ? 'reached' : 'ahead'}">
-        <circle cx="${x}" cy="${y}" r="${TRACK_DOT_RADIUS}" />
-        <text x="${TRACK_LABEL_LEFT}" y="${y}"
-          >${formatWaypointRole(getWaypointRole(dots, index))}</text
-        >
-      </g>`
+      html`<circle
+        class="${getClassName(index)}"
+        cx="${x}"
+        cy="${y}"
+        r="${TRACK_DOT_RADIUS}"
+      />`
   );
+  const labels = dots.map(
+    (_, index) =>
+      html`<p class="${getClassName(index)}">
+        ${formatWaypointRole(getWaypointRole(dots, index))}
+      </p>`
+  );
+  // Enlarged labels widen the track, and the line then extends it to the edge.
+  const entryY = TRACK_CAR_SIZE / 2;
   return html`<svg
-      width="${layout.width}"
+      width="100%"
       height="${height}"
       stroke-width="${TRACK_STROKE_WIDTH}"
     >
+      <line x1="${layout.width}" x2="100%" y1="${entryY}" y2="${entryY}" />
       <path d="${path}" />
       <path d="${path}" class="traveled" style="--length: ${length}px" />
-      ${waypoints}
+      ${circles}
     </svg>
+    <div
+      class="labels"
+      style="min-width: ${layout.width}px; padding: ${TRACK_LABEL_TOP}px 0 0 ${TRACK_LABEL_LEFT}px; grid-auto-rows: ${layout.rowHeight}px"
+    >
+      ${labels}
+    </div>
     <div
       class="car"
       style="width: ${TRACK_CAR_SIZE}px; offset-path: path('${path}')"
