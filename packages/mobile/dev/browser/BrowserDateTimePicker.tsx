@@ -16,7 +16,7 @@ export function BrowserDateTimePicker({
     flex: '1 1 auto',
     minWidth: 0,
     height: 44,
-    padding: '0 12px',
+    padding: '0 8px',
     border: 0,
     borderRadius: 12,
     background: colors.inset,
@@ -31,7 +31,7 @@ export function BrowserDateTimePicker({
   }
 
   return (
-    <div style={{ display: 'flex', gap: 8 }}>
+    <div style={{ display: 'flex', flexWrap: 'wrap', gap: 8 }}>
       <input
         type="date"
         aria-label="Pickup date"

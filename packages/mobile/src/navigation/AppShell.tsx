@@ -1,9 +1,10 @@
 // The navigation container, and the banners and dialog that all screens share.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../components/ui/OfflineBanner.tsx';
+import { BannerOffsetContext } from '../context/BannerOffsetContext.ts';
 import { useIsOffline } from '../hooks/useIsOffline.ts';
 import { useSessionPhase } from '../hooks/useSessionPhase.ts';
 import { createStylesHook } from '../theme/createStylesHook.ts';
@@ -31,6 +32,7 @@ export function AppShell() {
   const navigationTheme = useNavigationTheme();
   const isOffline = useIsOffline();
   const phase = useSessionPhase();
+  const [bannerOffset, setBannerOffset] = useState<number | null>(null);
   return (
     <View style={styles.shell}>
       {isOffline && <OfflineBanner />}
@@ -43,7 +45,9 @@ export function AppShell() {
           theme={navigationTheme}
           documentTitle={{ enabled: false }}
         >
-          <RootStack phase={phase} />
+          <BannerOffsetContext value={setBannerOffset}>
+            <RootStack phase={phase} />
+          </BannerOffsetContext>
           {phase === 'signedIn' && (
             <>
               <SessionEffects />
@@ -51,7 +55,7 @@ export function AppShell() {
             </>
           )}
         </NavigationContainer>
-        <BannerHost />
+        <BannerHost offset={bannerOffset} />
       </SafeAreaProvider>
     </View>
   );

@@ -42,11 +42,12 @@ function TemporaryBanner({ banner }: { banner: QueuedBanner }) {
   );
 }
 
-export function BannerHost() {
+/** Without an `offset` from the top, the banners sit below a standard header. */
+export function BannerHost({ offset }: { offset: number | null }) {
   const styles = useStyles();
   const banners = useBannerStore(state => state.banners);
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, offset !== null && { top: offset }]}>
       {banners.slice(0, MAX_VISIBLE_BANNERS).map(banner => (
         <TemporaryBanner key={banner.id} banner={banner} />
       ))}

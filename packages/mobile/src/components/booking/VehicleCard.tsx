@@ -4,12 +4,10 @@ import type { VehicleClass } from '@evenfare/shared/contract/vehicles';
 import { formatCount } from '@evenfare/shared/format/measures';
 import { formatMoney } from '@evenfare/shared/format/money';
 import { formatTimeSpan } from '@evenfare/shared/format/time';
-import { useWindowDimensions } from 'react-native';
+import { useCompactLayout } from '../../theme/useCompactLayout.ts';
 import { VehicleArt } from '../art/VehicleArt.tsx';
 import { AppText } from '../ui/AppText.tsx';
 import { OptionCard } from '../ui/OptionCard.tsx';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface VehicleCardProps {
   vehicleClass: VehicleClass;
@@ -42,8 +40,7 @@ export function VehicleCard({
   quote,
   ...cardProps
 }: VehicleCardProps) {
-  const { width } = useWindowDimensions();
-  const artWidth = width < NARROW_WINDOW_WIDTH ? 56 : 88;
+  const artWidth = useCompactLayout().isNarrow ? 48 : 88;
   return (
     <OptionCard
       {...cardProps}

@@ -6,16 +6,14 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useBannerOffset } from '../../context/BannerOffsetContext.ts';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
 import type { MapPadding } from '../../ports/mapView.ts';
 import { KeyboardSafeView } from '../ui/KeyboardSafeView.tsx';
+import { useMeasuredHeight } from '../ui/useMeasuredHeight.ts';
 import { MapCredit } from './MapCredit.tsx';
 import { MapSheet } from './MapSheet.tsx';
 import { computeSheetHeights, type SheetDetents } from './sheetDetents.ts';
-import { useMeasuredHeight } from './useMeasuredHeight.ts';
-
-/** Room for the handle and a heading, at the default text size. */
-const MIN_SHEET_HEIGHT = 104;
 
 /** Everything that covers the map. */
 export interface MapOverlay {
@@ -50,6 +48,7 @@ export function MapSheetLayout({
   const [topHeight, handleTopLayout] = useMeasuredHeight();
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
   const containerHeight = measuredHeight || windowHeight;
+  useBannerOffset(topHeight);
 
   const [detent, setDetent] = useState<{
     detents: SheetDetents;
@@ -66,7 +65,7 @@ export function MapSheetLayout({
     () =>
       computeSheetHeights(detents, {
         containerHeight,
-        minHeight: MIN_SHEET_HEIGHT * Math.min(fontScale, 1.5),
+        fontScale,
         maxHeight: containerHeight - topHeight,
       }),
     [detents, containerHeight, topHeight, fontScale]

@@ -19,7 +19,7 @@ export function TripFacts({ ride }: { ride: Ride }) {
       )}
       <InfoRow
         icon={ReceiptText}
-      >{`${fare} fixed fare, paid on arrival`}</InfoRow>
+      >{`${fare} fixed fare, charged at drop-off`}</InfoRow>
     </>
   );
 }

@@ -25,6 +25,7 @@ export function TripStatusBanner({ ride }: { ride: Ride }) {
           role="heading"
           variant="strong"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
           style={styles.headline}
         >
           {headline}

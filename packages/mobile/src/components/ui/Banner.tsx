@@ -79,7 +79,9 @@ export function Banner({
         ) : (
           message
         )}
-        {action && <TextButton {...action} style={styles.action} />}
+        {action && (
+          <TextButton {...action} align="left" style={styles.action} />
+        )}
       </View>
       {onDismiss && (
         <IconButton

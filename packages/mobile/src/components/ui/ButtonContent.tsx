@@ -12,6 +12,7 @@ interface ButtonContentProps {
   color: ColorName;
   icon?: LucideIcon;
   isBusy: boolean;
+  align?: 'left' | 'center';
 }
 
 export function ButtonContent({
@@ -20,6 +21,7 @@ export function ButtonContent({
   color,
   icon,
   isBusy,
+  align = 'center',
 }: ButtonContentProps) {
   const { colors } = useAppTheme();
   return (
@@ -29,7 +31,7 @@ export function ButtonContent({
       <AppText
         variant={variant}
         color={color}
-        align="center"
+        align={align}
         style={styles.label}
       >
         {label}

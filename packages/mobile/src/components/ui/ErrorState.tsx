@@ -4,16 +4,12 @@ import { EmptyState } from './EmptyState.tsx';
 import { useAnnouncement } from './useAnnouncement.ts';
 
 interface ErrorStateProps {
-  title?: string;
+  title: string;
   message: string;
   onRetry: () => void;
 }
 
-export function ErrorState({
-  title = 'We couldn’t load this',
-  message,
-  onRetry,
-}: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   useAnnouncement(message);
   return (
     <EmptyState

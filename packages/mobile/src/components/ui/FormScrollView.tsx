@@ -1,6 +1,6 @@
 // A ScrollView that reveals its focused input when the keyboard opens. iOS does
 // not do that for a multiline input, and neither system reveals the error below.
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -9,15 +9,31 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
+import { createStylesHook } from '../../theme/createStylesHook.ts';
 
 // Room for a field's label above its input, and for its error below.
 const FIELD_MARGIN = 36;
 
+interface FormScrollViewProps extends ViewProps {
+  /** Draws a rule above the footer while the content overflows. */
+  hasFooter: boolean;
+}
+
 /** `contentProps` apply to the view that holds the content. */
-export function FormScrollView(contentProps: ViewProps) {
+export function FormScrollView({
+  hasFooter,
+  ...contentProps
+}: FormScrollViewProps) {
+  const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewportHeight = useRef(0);
+  const contentHeight = useRef(0);
+  const [isOverflowing, setIsOverflowing] = useState(false);
+
+  function updateOverflow() {
+    setIsOverflowing(contentHeight.current > viewportHeight.current);
+  }
 
   const revealFocusedInput = useCallback(() => {
     if (!Keyboard.isVisible() || !content.current) return;
@@ -46,9 +62,15 @@ export function FormScrollView(contentProps: ViewProps) {
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      style={[styles.frame, hasFooter && isOverflowing && styles.ruled]}
       contentContainerStyle={styles.container}
+      onContentSizeChange={(_width, height) => {
+        contentHeight.current = height;
+        updateOverflow();
+      }}
       onLayout={({ nativeEvent }) => {
         viewportHeight.current = nativeEvent.layout.height;
+        updateOverflow();
         revealFocusedInput();
       }}
     >
@@ -57,4 +79,11 @@ export function FormScrollView(contentProps: ViewProps) {
   );
 }
 
-const styles = StyleSheet.create({ container: { flexGrow: 1 } });
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.canvas,
+  },
+  ruled: { borderBottomColor: colors.rule },
+  container: { flexGrow: 1 },
+}));

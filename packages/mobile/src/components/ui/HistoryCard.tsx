@@ -1,14 +1,17 @@
 // One ride in a list.
+import type { BodyStyle } from '@evenfare/shared/contract/vehicles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useCompactLayout } from '../../theme/useCompactLayout.ts';
+import { VehicleArt } from '../art/VehicleArt.tsx';
 import { AppText } from './AppText.tsx';
 import { Badge, type BadgeProps } from './Badge.tsx';
 import { Card } from './Card.tsx';
 import { Touchable } from './Touchable.tsx';
 
 interface HistoryCardProps {
-  art: ReactNode;
+  bodyStyle: BodyStyle;
   overline: string;
   title: string;
   subtitle?: string;
@@ -20,7 +23,7 @@ interface HistoryCardProps {
 }
 
 export function HistoryCard({
-  art,
+  bodyStyle,
   overline,
   title,
   subtitle,
@@ -30,10 +33,15 @@ export function HistoryCard({
   footer,
 }: HistoryCardProps) {
   const styles = useStyles();
+  const { isNarrow } = useCompactLayout();
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
-        <View aria-hidden>{art}</View>
+        {!isNarrow && (
+          <View aria-hidden>
+            <VehicleArt bodyStyle={bodyStyle} width={56} />
+          </View>
+        )}
         <View style={styles.description}>
           <AppText variant="overline" color="muted">
             {overline}

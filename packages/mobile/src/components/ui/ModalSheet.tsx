@@ -3,7 +3,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
@@ -13,6 +19,7 @@ import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
 import { SheetBackground } from './SheetBackground.tsx';
 import { SheetHandle } from './SheetHandle.tsx';
+import { useMeasuredHeight } from './useMeasuredHeight.ts';
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -37,7 +44,14 @@ export function ModalSheet({
   const reduceMotion = useReduceMotion();
   const insets = useSafeAreaInsets();
   const { minTargetSize } = useAppTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const [containerHeight, handleContainerLayout] = useMeasuredHeight();
   if (!isOpen) return null;
+
+  // With `topInset` a full-height sheet would rest at position 0, and the
+  // library ignores a move there unless it is animated.
+  const maxHeight =
+    (containerHeight || windowHeight) - insets.top - minTargetSize;
 
   return (
     <Modal
@@ -52,6 +66,7 @@ export function ModalSheet({
         <GestureHandlerRootView onAccessibilityEscape={onClose}>
           <View
             style={StyleSheet.absoluteFill}
+            onLayout={handleContainerLayout}
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
@@ -61,7 +76,7 @@ export function ModalSheet({
             accessibilityLabel={null}
             animateOnMount={!reduceMotion}
             enablePanDownToClose
-            topInset={insets.top + minTargetSize}
+            maxDynamicContentSize={maxHeight}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onChange={index => {

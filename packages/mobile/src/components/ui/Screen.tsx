@@ -38,6 +38,7 @@ export function Screen({
       />
       {isScrollable ? (
         <FormScrollView
+          hasFooter={Boolean(footer)}
           style={[styles.content, !footer && styles.contentWithoutFooter]}
         >
           {children}

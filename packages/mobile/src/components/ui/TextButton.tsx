@@ -8,6 +8,8 @@ interface TextButtonProps extends Omit<ButtonProps, 'variant' | 'ref'> {
   tone?: 'accent' | 'danger' | 'neutral';
   /** Uses the smaller text size. */
   isCompact?: boolean;
+  /** The alignment of a label that wraps. */
+  align?: 'left' | 'center';
   accessibilityLabel?: string;
 }
 
@@ -19,6 +21,7 @@ export function TextButton({
   isBusy = false,
   isDisabled = false,
   isCompact = false,
+  align,
   accessibilityLabel,
   style,
 }: TextButtonProps) {
@@ -37,6 +40,7 @@ export function TextButton({
         color={tone === 'neutral' ? 'ink' : tone}
         icon={icon}
         isBusy={isBusy}
+        align={align}
       />
     </Touchable>
   );

@@ -14,7 +14,11 @@ export function PendingScreen({ title, error, onRetry }: PendingScreenProps) {
   return (
     <Screen title={title}>
       {error ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
+        <ErrorState
+          title="We couldn’t load this"
+          message={getErrorMessage(error)}
+          onRetry={onRetry}
+        />
       ) : (
         <LoadingState />
       )}

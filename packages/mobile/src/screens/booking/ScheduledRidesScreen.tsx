@@ -43,9 +43,15 @@ export function ScheduledRidesScreen({
         </View>
       );
     }
-    if (isLoading) return <LoadingState />;
+    if (isLoading) return <LoadingState label="Loading your rides" />;
     if (error)
-      return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+      return (
+        <ErrorState
+          title="We couldn’t load your rides"
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
+      );
     return (
       <EmptyState
         icon={CalendarClock}

@@ -46,6 +46,7 @@ export function HistoryScreen() {
     if (!rides) {
       return error ? (
         <ErrorState
+          title="We couldn’t load your trips"
           message={getErrorMessage(error)}
           onRetry={history.refreshHistory}
         />
@@ -58,7 +59,7 @@ export function HistoryScreen() {
         <EmptyState
           icon={Route}
           title="No trips yet"
-          message="Book a ride from Home. It will appear here with its receipt."
+          message="After your first ride, you’ll find it here with its receipt."
         />
       );
     }

@@ -11,7 +11,6 @@ import {
 } from '@evenfare/shared/rules/rideCharges';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { VehicleArt } from '../../components/art/VehicleArt.tsx';
 import { getTripBadge } from '../../components/history/getTripBadge.ts';
 import { RatingStars } from '../../components/history/RatingStars.tsx';
 import { getChargeBadge } from '../../components/payments/getChargeBadge.ts';
@@ -31,6 +30,7 @@ export const PastTripCard = memo(function PastTripCard({
     useTripActions(ride);
   const styles = useStyles();
   const { utcOffsetMin, stops, rating } = ride;
+  const isCompleted = ride.status === 'completed';
   const instant = getTripInstant(ride);
   const { status, totalCents } = summarizeRideCharges(ride);
   const isPaymentRoutine = status === 'paid' || status === 'not_charged';
@@ -43,18 +43,18 @@ export const PastTripCard = memo(function PastTripCard({
         {rating && <RatingStars stars={rating.stars} isCompact />}
         {canRate && <TextButton label="Rate" isCompact onPress={openRating} />}
       </View>
+      {canBook && isCompleted && (
+        <TextButton label="Book the return" isCompact onPress={bookReturn} />
+      )}
       {canBook && (
-        <>
-          <TextButton label="Book again" isCompact onPress={bookAgain} />
-          <TextButton label="Book the return" isCompact onPress={bookReturn} />
-        </>
+        <TextButton label="Book again" isCompact onPress={bookAgain} />
       )}
     </View>
   );
 
   return (
     <HistoryCard
-      art={<VehicleArt bodyStyle={ride.bodyStyle} width={56} />}
+      bodyStyle={ride.bodyStyle}
       overline={`${formatCalendarDate(instant, utcOffsetMin)} · ${formatClockTime(instant, utcOffsetMin)}`}
       title={ride.destination.label}
       subtitle={`From ${ride.pickup.label}${stopsSuffix}`}
@@ -65,7 +65,7 @@ export const PastTripCard = memo(function PastTripCard({
       }
       badge={isPaymentRoutine ? getTripBadge(ride) : getChargeBadge(status)}
       onPress={openDetail}
-      footer={(ride.status === 'completed' || canBook) && footer}
+      footer={(isCompleted || canBook) && footer}
     />
   );
 });
@@ -75,12 +75,15 @@ const useStyles = createStylesHook(({ space, minTargetSize }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.lg,
     marginVertical: -space.xs,
   },
   rating: {
-    minWidth: minTargetSize,
+    flexGrow: 1,
+    alignItems: 'flex-start',
+    // The touch target of Rate already includes space at its sides.
+    marginRight: -space.md,
     minHeight: minTargetSize,
     justifyContent: 'center',
   },

@@ -27,18 +27,18 @@ export function TripActionRows({ ride }: { ride: Ride }) {
       )}
       {Boolean(ride.finalFareCents) && <MemoRow ride={ride} />}
       {actions.canBook && (
-        <>
-          <SettingsRow
-            icon={RotateCw}
-            label="Book again"
-            onPress={actions.bookAgain}
-          />
-          <SettingsRow
-            icon={ArrowLeftRight}
-            label="Book the return"
-            onPress={actions.bookReturn}
-          />
-        </>
+        <SettingsRow
+          icon={RotateCw}
+          label="Book again"
+          onPress={actions.bookAgain}
+        />
+      )}
+      {actions.canBook && ride.status === 'completed' && (
+        <SettingsRow
+          icon={ArrowLeftRight}
+          label="Book the return"
+          onPress={actions.bookReturn}
+        />
       )}
       <SettingsRow
         icon={ICONS_BY_TICKET_KIND.issue}

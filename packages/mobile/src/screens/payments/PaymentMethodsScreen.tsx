@@ -55,7 +55,11 @@ export function PaymentMethodsScreen() {
   function renderContent() {
     if (!methods) {
       return error ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+        <ErrorState
+          title="We couldn’t load your payment methods"
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
       ) : (
         <LoadingState label="Loading payment methods" />
       );

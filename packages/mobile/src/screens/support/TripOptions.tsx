@@ -31,6 +31,7 @@ export function TripOptions({
   if (!query.data) {
     return (
       <ErrorState
+        title="We couldn’t load your trips"
         message={getErrorMessage(query.error)}
         onRetry={() => void query.refetch()}
       />

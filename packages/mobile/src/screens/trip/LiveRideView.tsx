@@ -8,10 +8,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout.tsx';
 import { RecenterButton } from '../../components/map/RecenterButton.tsx';
 import {
+  PICKUP_PIN_DETENTS,
+  RIDE_SUMMARY_DETENTS,
   ROUTE_DETENTS,
   type SheetDetents,
 } from '../../components/map/sheetDetents.ts';
@@ -35,13 +37,6 @@ import { RideOptions } from './RideOptions.tsx';
 import { TripActions } from './TripActions.tsx';
 import { TripMap } from './TripMap.tsx';
 
-// Without a driver, the content would leave half of a tall screen's sheet empty.
-const TALL_SCREEN_HEIGHT = 800;
-const SHORT_CONTENT_DETENTS: SheetDetents = {
-  fractions: [0.2, 0.4, 0.75],
-  initialIndex: 1,
-};
-
 // These two read the clock themselves, so a tick re-renders nothing else.
 function LiveMatchingPanel({ ride }: { ride: Ride }) {
   return <MatchingPanel ride={ride} nowMs={useServerNow()} />;
@@ -56,6 +51,11 @@ function getRidePhase({ status }: Ride) {
   return isAssignedStatus(status) ? 'assigned' : 'waiting';
 }
 
+function chooseDetents({ status, pin }: Ride): SheetDetents {
+  if (status === 'arrived' && pin !== null) return PICKUP_PIN_DETENTS;
+  return isAssignedStatus(status) ? ROUTE_DETENTS : RIDE_SUMMARY_DETENTS;
+}
+
 interface LiveRideViewProps {
   ride: Ride;
   onOpenSafety: () => void;
@@ -66,8 +66,6 @@ export function LiveRideView({ ride, onOpenSafety }: LiveRideViewProps) {
   const navigation = useNavigation();
   const [isFollowing, setIsFollowing] = useState(true);
   const { requestCancellation, dialogProps } = useCancelRide(ride);
-  const { height, fontScale } = useWindowDimensions();
-  const isTallScreen = height / fontScale >= TALL_SCREEN_HEIGHT;
   const phase = getRidePhase(ride);
 
   const cancelButton = (
@@ -87,11 +85,7 @@ export function LiveRideView({ ride, onOpenSafety }: LiveRideViewProps) {
   return (
     <>
       <MapSheetLayout
-        detents={
-          isTallScreen && phase !== 'assigned'
-            ? SHORT_CONTENT_DETENTS
-            : ROUTE_DETENTS
-        }
+        detents={chooseDetents(ride)}
         contentKey={ride.status}
         renderMap={padding => (
           <TripMap

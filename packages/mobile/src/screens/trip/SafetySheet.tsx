@@ -4,11 +4,11 @@ import { formatClockTime } from '@evenfare/shared/format/time';
 import { isBeforeTrip } from '@evenfare/shared/rules/rideTransitions';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Flag from 'lucide-react-native/icons/flag';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { ICONS_BY_TICKET_KIND } from '../../components/support/ticketIcons.ts';
 import {
   EmergencyDetails,
   type EmergencyFact,
@@ -117,7 +117,7 @@ export function SafetySheet({ ride, isOpen, onClose }: SafetySheetProps) {
           onPress={share.mutate}
         />
         <SettingsRow
-          icon={Flag}
+          icon={ICONS_BY_TICKET_KIND.safety}
           label="Report a safety issue"
           onPress={handleSafetyIssuePress}
         />

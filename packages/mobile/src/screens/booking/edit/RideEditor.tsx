@@ -3,7 +3,7 @@ import type { Ride } from '@evenfare/shared/contract/ride';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
-  ROUTE_DETENTS,
+  RIDE_EDIT_DETENTS,
   SEARCH_RESULTS_DETENTS,
 } from '../../../components/map/sheetDetents.ts';
 import { useHardwareBack } from '../../../hooks/booking/useHardwareBack.ts';
@@ -49,7 +49,7 @@ export function RideEditor({ ride }: { ride: Ride }) {
       }
       overlay={{
         contentKey: String(editor.activeIndex),
-        detents: isSearching ? SEARCH_RESULTS_DETENTS : ROUTE_DETENTS,
+        detents: isSearching ? SEARCH_RESULTS_DETENTS : RIDE_EDIT_DETENTS,
         topControls: <RouteEditorBox editor={editor} onBack={stepBack} />,
         children: isSearching ? (
           <WaypointSuggestions editor={editor} />

@@ -4,7 +4,7 @@ import { getWaypointRole } from '@evenfare/shared/rules/waypointRoles';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { SheetHeading } from '../../../components/booking/SheetHeading.tsx';
 import type { MapOverlay } from '../../../components/map/MapSheetLayout.tsx';
-import { PIN_DETENTS } from '../../../components/map/sheetDetents.ts';
+import { PIN_PICKER_DETENTS } from '../../../components/map/sheetDetents.ts';
 import { Button } from '../../../components/ui/Button.tsx';
 import { IconButton } from '../../../components/ui/IconButton.tsx';
 import type { PinPicker } from '../../../hooks/booking/usePinPicker.ts';
@@ -24,7 +24,7 @@ export function buildPinOverlay(editor: RouteEditor): MapOverlay | null {
 
   return {
     contentKey: 'pin',
-    detents: PIN_DETENTS,
+    detents: PIN_PICKER_DETENTS,
     topControls: (
       <IconButton
         icon={ArrowLeft}

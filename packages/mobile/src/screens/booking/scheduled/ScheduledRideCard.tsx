@@ -6,7 +6,6 @@ import { canEditScheduledRide } from '@evenfare/shared/rules/schedule';
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
-import { VehicleArt } from '../../../components/art/VehicleArt.tsx';
 import { describePickupTime } from '../../../components/booking/describePickupTime.ts';
 import { InfoRow } from '../../../components/booking/InfoRow.tsx';
 import { HistoryCard } from '../../../components/ui/HistoryCard.tsx';
@@ -35,7 +34,7 @@ export function ScheduledRideCard({
 
   return (
     <HistoryCard
-      art={<VehicleArt bodyStyle={ride.bodyStyle} width={56} />}
+      bodyStyle={ride.bodyStyle}
       overline={formatDayAndTime(scheduledFor, ride.utcOffsetMin, nowMs)}
       title={ride.destination.label}
       subtitle={`From ${ride.pickup.label}`}
