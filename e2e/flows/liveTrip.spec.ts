@@ -190,7 +190,7 @@ test('the free waiting time counts down once the car has arrived', async ({
   await rides.advanceRide(await rides.bookRide(rider), 'arrived');
   await openLiveTrip(page, rider);
 
-  const countdown = page.getByText(/^Free waiting [345]:\d\d$/);
+  const countdown = page.getByText(/^Driver waits [345]:\d\d$/);
 
   await expect(countdown).not.toHaveText(await countdown.textContent());
 });

@@ -6,6 +6,7 @@ import {
   getTextField,
 } from '../pages/app.ts';
 import {
+  addPaymentMethod,
   addStop,
   enterPickupTime,
   fillWaypoint,
@@ -14,11 +15,11 @@ import {
   getVehicleCards,
   getWallClockAfter,
   openRouteEntry,
-  openVehicleChoice,
   OUTSIDE_COORDINATE,
   selectSearchResult,
 } from '../pages/booking.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { holdRequests } from '../support/holdRequests.ts';
 import { openApp } from '../support/openApp.ts';
 
 const LONG_LABEL =
@@ -29,6 +30,22 @@ async function findLongNamedPlace(rides, rider) {
     ...(await rides.findPlace(rider, 'Maritime Museum')),
     label: LONG_LABEL,
   };
+}
+
+/** Makes the town's clocks go back from 02:00 to 01:00 on `date`. */
+function fakeClockChange(page, date) {
+  return page.route('**/areas', async route => {
+    const {
+      items: [area],
+    } = await (await route.fetch()).json();
+    const [offset] = area.utcOffsets;
+    const changeMs = Date.parse(`${date}T02:00Z`) - offset.minutes * 60_000;
+    const utcOffsets = [
+      offset,
+      { from: new Date(changeMs), minutes: offset.minutes - 60 },
+    ];
+    await route.fulfill({ json: { items: [{ ...area, utcOffsets }] } });
+  });
 }
 
 test('a first booking', async ({ page, backend, rides, checkScreen }) => {
@@ -55,8 +72,13 @@ test('a first booking', async ({ page, backend, rides, checkScreen }) => {
   await expect(page.getByText('The Alden Grand Hotel')).toBeVisible();
   await checkScreen('route-results');
 
-  await rides.reportNearbyCars();
+  const releaseQuotes = await holdRequests(page, '**/quotes');
   await selectSearchResult(page, 'Port Alden International Airport');
+  await expect(page.getByText('Fixed fares, no surge')).toBeVisible();
+  await checkScreen('vehicles-loading');
+
+  await rides.reportNearbyCars();
+  releaseQuotes();
   await expect(getVehicleCards(page)).toHaveCount(4);
   await checkScreen('vehicles-no-payment-method');
 
@@ -68,6 +90,18 @@ test('a first booking', async ({ page, backend, rides, checkScreen }) => {
   await getButton(page, 'See fares').click();
   await expect(getVehicleCards(page)).toHaveCount(4);
   await checkScreen('vehicles-two-stops');
+
+  await addPaymentMethod(page);
+  const bannerBox = await page.getByRole('alert').boundingBox();
+  const routeBox = await getButton(page, /Clipper Stadium/).boundingBox();
+  expect(bannerBox.y).toBeGreaterThan(routeBox.y + routeBox.height);
+  await checkScreen('vehicles-method-added');
+
+  await dismissBanners(page);
+  await page.route('**/rides', route => route.fulfill({ status: 500 }));
+  await getConfirmButton(page).click();
+  await expect(page.getByText('Checking on your booking')).toBeVisible();
+  await checkScreen('vehicles-pending-booking');
 });
 
 test('scheduling a saved place', async ({
@@ -85,6 +119,10 @@ test('scheduling a saved place', async ({
   for (const [kind, place] of Object.entries(placesByKind)) {
     await rider.callApi(endpoints.savePlace, { body: { kind, place } });
   }
+  const [clockChangeDate] = (
+    await getWallClockAfter(backend, rider, 48 * 3600)
+  ).split('T');
+  await fakeClockChange(page, clockChangeDate);
   await rides.reportNearbyCars();
   await openApp(page, rider);
   await expect(getPickupButton(page)).toBeVisible();
@@ -106,6 +144,9 @@ test('scheduling a saved place', async ({
   await checkScreen('schedule-picker');
   await enterPickupTime(page, await getWallClockAfter(backend, rider, 600));
   await checkScreen('schedule-too-soon');
+  await enterPickupTime(page, `${clockChangeDate}T01:30`);
+  await page.getByRole('radio', { name: 'After the clocks go back' }).click();
+  await checkScreen('schedule-repeated-hour');
   await enterPickupTime(page, await getWallClockAfter(backend, rider, 3000));
   await getButton(page, 'Set pickup time').click();
   await expect(getConfirmButton(page)).toBeEnabled();
@@ -169,18 +210,23 @@ test('a booking that fails', async ({ page, backend, checkScreen }) => {
 
   await getButton(page, 'Enter pickup').click();
   await fillWaypoint(page, 'Pickup', 'Union Station');
-  await openVehicleChoice(page);
-  await getConfirmButton(page).click();
-  await expect(page.getByText('was declined')).toBeVisible();
-  await checkScreen('vehicles-declined');
-
-  await getButton(page, 'Back').click();
+  await openRouteEntry(page);
   await fillWaypoint(page, 'Destination', 'Union Station');
   await expect(page.getByText('Two places are too close')).toBeVisible();
   await checkScreen('vehicles-too-close');
 
   await getButton(page, 'Change destination').click();
+  await fillWaypoint(page, 'Destination', 'Clipper Stadium');
+  await getConfirmButton(page).click();
+  await expect(page.getByText('was declined')).toBeVisible();
+  await checkScreen('vehicles-declined');
+
   await page.context().setOffline(true);
+  await expect(getConfirmButton(page)).toBeDisabled();
+  await checkScreen('vehicles-offline');
+
+  await getButton(page, 'Back').click();
+  await getTextField(page, 'Destination').click();
   await getTextField(page, 'Destination').fill('museum');
   await expect(page.getByText('We couldn’t search')).toBeVisible();
   await checkScreen('route-offline');

@@ -1,7 +1,8 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
-import { clickButton, getVisibleText } from '../pages/app.ts';
+import { clickButton, getButton, getVisibleText } from '../pages/app.ts';
 import { getTripCard } from '../pages/payments.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { holdRequests } from '../support/holdRequests.ts';
 import { openApp } from '../support/openApp.ts';
 import { markNoticesRead } from '../support/riderActions.ts';
 
@@ -11,8 +12,13 @@ const LONG_LABEL =
 test('History without trips', async ({ page, rider, checkScreen }) => {
   const pastRidesUrl = /\/rides\?scope=past/;
   await page.route(pastRidesUrl, route => route.fulfill({ status: 500 }));
+  const releaseRequests = await holdRequests(page, pastRidesUrl);
   await openApp(page, rider);
   await clickButton(page, 'History');
+  await expect(getVisibleText(page, 'Loading your trips')).toBeVisible();
+  await checkScreen('history-loading');
+
+  releaseRequests();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await checkScreen('history-error');
 
@@ -70,7 +76,7 @@ test('past trips', async ({ page, backend, rider, rides, checkScreen }) => {
   await checkScreen('trip-detail');
   await getVisibleText(page, / held$/).scrollIntoViewIfNeeded();
   await checkScreen('trip-detail-payments');
-  await getVisibleText(page, 'Lost item').scrollIntoViewIfNeeded();
+  await getButton(page, 'Lost item').focus();
   await checkScreen('trip-detail-actions');
   await clickButton(page, 'Add an expense memo');
   await checkScreen('trip-detail-memo');

@@ -1,8 +1,16 @@
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { dismissBanners, getButton, getHeading } from '../pages/app.ts';
 import { getCarMarker, openLiveTrip } from '../pages/liveTrip.ts';
-import { test } from '../support/fixtures.ts';
+import { expect, test } from '../support/fixtures.ts';
 import { DRIVER } from '../support/rideActions.ts';
+
+const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 80" width="60" height="80">
+  <rect width="60" height="80" fill="#bcd3e6"/>
+  <circle cx="30" cy="31" r="16" fill="#2b1b14"/>
+  <ellipse cx="30" cy="38" rx="11" ry="13" fill="#9a6240"/>
+  <circle cx="30" cy="78" r="26" fill="#26344d"/>
+</svg>`;
+const PHOTO_URL = `data:image/svg+xml;base64,${btoa(PORTRAIT_SVG)}`;
 
 test('confirming payment', async ({ page, backend, rides, checkScreen }) => {
   const rider = await backend.signUpRider({ cardToken: 'tok_lost_reply' });
@@ -57,12 +65,19 @@ test('matching close to a scheduled pickup', async ({
   await checkScreen('cancelled-by-rider');
 });
 
-test('pickup', async ({ page, backend, rider, rides, checkScreen }) => {
+test('from pickup to the trip', async ({
+  context,
+  page,
+  rider,
+  rides,
+  checkScreen,
+}) => {
   await rider.callApi(endpoints.updateProfile, { body: { pickupPin: true } });
   const ride = await rides.bookRide(rider);
   await rides.sendEvent(ride, 'assigned', { rangeKm: 212 });
   const { lat, lon } = await rides.findPlace(rider, 'Union Station');
   await rides.reportLocation(ride, { lat, lon });
+  await rider.callApi(endpoints.shareRide, { params: { id: ride.id } });
   await openLiveTrip(page, rider);
   await getCarMarker(page).waitFor();
   await checkScreen('live-en-route');
@@ -76,21 +91,9 @@ test('pickup', async ({ page, backend, rider, rides, checkScreen }) => {
   await getHeading(page, 'Amara is at the pickup').waitFor();
   await checkScreen('live-arrived');
 
-  await backend.advanceClock(301);
-  await rides.sendEvent(ride, 'no_show');
-  await getHeading(page, 'We missed you').waitFor();
-  await dismissBanners(page);
-  await checkScreen('cancelled-no-show');
-});
-
-test('in trip', async ({ context, page, rider, rides, checkScreen }) => {
-  const ride = await rides.bookRide(rider);
-  await rides.sendEvent(ride, 'assigned', { rangeKm: 212 });
   await rides.advanceRide(ride, 'in_trip');
   await rides.reportLocation(ride, { fraction: 0.3, etaS: 540 });
-  await rider.callApi(endpoints.shareRide, { params: { id: ride.id } });
-  await openLiveTrip(page, rider);
-  await getCarMarker(page).waitFor();
+  await getHeading(page, 'Riding with Amara').waitFor();
   await checkScreen('live-in-trip');
 
   await getButton(page, 'Safety').click();
@@ -103,7 +106,13 @@ test('in trip', async ({ context, page, rider, rides, checkScreen }) => {
   await checkScreen('live-offline');
 });
 
-test('in trip with long names', async ({ page, rider, rides, checkScreen }) => {
+test('a pickup with long names', async ({
+  page,
+  backend,
+  rider,
+  rides,
+  checkScreen,
+}) => {
   const airport = await rides.findPlace(rider, 'PAX');
   const ride = await rides.bookRide(rider, {
     stops: ['The Alden Grand Hotel', 'Maritime Museum'],
@@ -118,12 +127,26 @@ test('in trip with long names', async ({ page, rider, rides, checkScreen }) => {
       firstName: 'Maximiliana-Josephine',
       vehicleModel: 'Summit Grand Touring Long Range',
       plate: 'WWM 20481',
+      photoUrl: PHOTO_URL,
     },
   });
-  await rides.advanceRide(ride, 'in_trip');
-  await rides.sendEvent(ride, 'stop_reached');
   await rides.reportLocation(ride, { ...ride.stops[0], etaS: 4500 });
   await openLiveTrip(page, rider);
   await getButton(page, 'Resize panel').click();
   await checkScreen('live-long-names');
+
+  // The Safety sheet must also open when its content is taller than the screen.
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await getButton(page, 'Safety').click();
+  await expect(getButton(page, 'Call emergency services')).toBeInViewport();
+  await getButton(page, 'Close').click();
+  await page.setViewportSize(viewport);
+
+  await rides.sendEvent(ride, 'arrived');
+  await backend.advanceClock(301);
+  await rides.sendEvent(ride, 'no_show');
+  await getHeading(page, 'We missed you').waitFor();
+  await dismissBanners(page);
+  await checkScreen('cancelled-no-show');
 });

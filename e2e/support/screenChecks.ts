@@ -10,7 +10,11 @@ const VIEWPORTS = [
 const SETTLE_DELAY_MS = 500;
 
 export async function assertAccessible(page, name) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode applies the same rules without opening a second page.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`)
   );
@@ -20,6 +24,10 @@ export async function assertAccessible(page, name) {
 async function saveScreenshot(page, fileName) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await expect(page.locator('[data-map-idle=false]:visible')).toHaveCount(0);
+  // A resize can move the focused control out of view.
+  await page.evaluate(() =>
+    document.activeElement.scrollIntoView({ block: 'nearest' })
+  );
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 

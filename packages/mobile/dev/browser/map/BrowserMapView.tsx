@@ -47,10 +47,10 @@ function moveCamera(
 export function BrowserMapView(props: MapViewProps) {
   const { scheme, pins, cars, riderPosition } = props;
   const { map, attachMap } = useMapLibre(props);
-  const [height, setHeight] = useState(0);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const padding = useMapCamera(props, {
     isReady: map !== null,
-    height,
+    size,
     moveCamera: move => map && moveCamera(map, move),
   });
 
@@ -85,7 +85,7 @@ export function BrowserMapView(props: MapViewProps) {
       aria-label={props.accessibilityLabel}
       testID="map"
       style={StyleSheet.absoluteFill}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event => setSize(event.nativeEvent.layout)}
     >
       <div
         ref={attachMap}

@@ -170,11 +170,11 @@ describe('camera', () => {
     );
   });
 
-  test('padding that covers the whole map is reduced', () => {
+  test('padding that covers the whole map is reduced equally on both sides', () => {
     renderMap({ padding: { top: 200, right: 0, bottom: 700, left: 0 } });
     expect(screen.getByTestId('google-map').props.mapPadding).toMatchObject({
-      top: 200,
-      bottom: 480,
+      top: 90,
+      bottom: 590,
     });
   });
 

@@ -51,10 +51,10 @@ export function GoogleMapView(props: MapViewProps) {
   const { scheme, pins, cars, riderPosition, isInteractive = true } = props;
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const [height, setHeight] = useState(0);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const padding = useMapCamera(props, {
     isReady,
-    height,
+    size,
     moveCamera: move => mapRef.current && moveCamera(mapRef.current, move),
   });
 
@@ -75,7 +75,7 @@ export function GoogleMapView(props: MapViewProps) {
       aria-label={props.accessibilityLabel}
       pointerEvents={isInteractive ? 'auto' : 'none'}
       style={StyleSheet.absoluteFill}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event => setSize(event.nativeEvent.layout)}
     >
       <MapView
         ref={mapRef}

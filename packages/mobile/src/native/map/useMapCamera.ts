@@ -54,7 +54,9 @@ function resolveCameraTarget(camera: MapCamera): CameraTarget | null {
 /** Google Maps on Android throws if the padding leaves no area to fit into. */
 function clampPadding(padding: MapPadding, mapHeight: number): MapPadding {
   const maxCoveredHeight = Math.max(0, mapHeight - MIN_UNCOVERED_HEIGHT);
-  const top = Math.min(padding.top, maxCoveredHeight);
+  const excess = Math.max(0, padding.top + padding.bottom - maxCoveredHeight);
+  // Both sides are reduced, so the subject stays centered in the visible strip.
+  const top = Math.min(Math.max(0, padding.top - excess / 2), maxCoveredHeight);
   const bottom = Math.min(padding.bottom, maxCoveredHeight - top);
   return { ...padding, top: Math.round(top), bottom: Math.round(bottom) };
 }
@@ -68,7 +70,7 @@ export interface CameraMove {
 interface MapState {
   isReady: boolean;
   /** 0 until the map has been laid out. */
-  height: number;
+  size: { width: number; height: number };
   moveCamera: (move: CameraMove) => void;
 }
 
@@ -76,8 +78,8 @@ interface MapState {
 export function useMapCamera(props: MapViewProps, map: MapState): MapPadding {
   const { camera, isInteractive = true, reduceMotion = false } = props;
   const target = camera && resolveCameraTarget(camera);
-  const padding = clampPadding(props.padding ?? NO_PADDING, map.height);
-  const canMove = map.isReady && map.height > 0;
+  const padding = clampPadding(props.padding ?? NO_PADDING, map.size.height);
+  const canMove = map.isReady && map.size.height > 0;
   const hasMoved = useRef(false);
 
   const applyTarget = useEffectEvent(() => {
@@ -88,7 +90,12 @@ export function useMapCamera(props: MapViewProps, map: MapState): MapPadding {
   });
 
   // Compared by value, because callers build these objects on every render.
-  const moveKey = JSON.stringify([target, padding, map.height]);
+  const moveKey = JSON.stringify([
+    target,
+    padding,
+    map.size.width,
+    map.size.height,
+  ]);
   useEffect(() => {
     if (canMove) applyTarget();
   }, [canMove, moveKey]);

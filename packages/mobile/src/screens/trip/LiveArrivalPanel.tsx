@@ -15,8 +15,8 @@ import { useTrackedTrip } from '../../hooks/useTrackedTrip.ts';
 function formatFreeWait(freeWaitUntil: string, nowMs: number): string {
   const remainingS = (Date.parse(freeWaitUntil) - nowMs) / 1000;
   return remainingS > 0
-    ? `Free waiting ${formatCountdown(remainingS)}`
-    : 'Free waiting is over';
+    ? `Driver waits ${formatCountdown(remainingS)}`
+    : 'Driver may leave';
 }
 
 export function LiveArrivalPanel({ ride }: { ride: Ride }) {
