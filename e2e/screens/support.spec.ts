@@ -56,8 +56,8 @@ test('a lost-item report becomes a conversation with an agent', async ({
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByRole('alert')).toHaveText([
     /Choose the trip/,
-    'Choose a category',
-    'Use at least 10 characters',
+    'Choose a category.',
+    'Use at least 10 characters.',
   ]);
   await checkScreen('report-errors');
 

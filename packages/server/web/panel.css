@@ -24,7 +24,7 @@ strong {
 }
 
 #arrival {
-  flex: 1 1 9rem;
+  flex: 1 1 auto;
   font-variant-numeric: tabular-nums;
 }
 

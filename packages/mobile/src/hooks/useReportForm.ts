@@ -24,9 +24,9 @@ function validateDraft(kind: ReportTarget['kind'], draft: ReportDraft) {
   return {
     trip:
       kind === 'lost_item' && !draft.rideId
-        ? 'Choose the trip, so we can ask its driver'
+        ? 'Choose the trip, so we can ask its driver.'
         : undefined,
-    category: draft.category ? undefined : 'Choose a category',
+    category: draft.category ? undefined : 'Choose a category.',
     description: getValidationMessage(
       reportDescriptionSchema,
       draft.description

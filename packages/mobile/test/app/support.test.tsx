@@ -171,7 +171,7 @@ describe('chat', () => {
   it('keeps an overlong message in the input and names the limit', async () => {
     await sendChatMessage('🙂'.repeat(1001));
 
-    expect(screen.getByText('Use at most 1000 characters')).toBeOnTheScreen();
+    expect(screen.getByText('Use at most 1000 characters.')).toBeOnTheScreen();
     expect(server.listBodies()).toEqual([]);
   });
 

@@ -8,15 +8,27 @@ import { Touchable } from '../ui/Touchable.tsx';
 interface PillButtonProps {
   icon: LucideIcon;
   label: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function PillButton({ icon, label, onPress }: PillButtonProps) {
+export function PillButton({
+  icon,
+  label,
+  isDisabled,
+  onPress,
+}: PillButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} style={styles.pill}>
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.pill}
+    >
       <Icon icon={icon} size={16} />
-      <AppText variant="control">{label}</AppText>
+      <AppText variant="control" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }

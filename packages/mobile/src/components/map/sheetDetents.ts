@@ -33,7 +33,7 @@ export const PICKUP_PIN_DETENTS: SheetDetents = {
 };
 export const RIDE_EDIT_DETENTS: SheetDetents = {
   ...ROUTE_DETENTS,
-  maxMiddleHeight: 230,
+  maxMiddleHeight: 240,
 };
 export const SEARCH_RESULTS_DETENTS: SheetDetents = {
   ...SEARCH_DETENTS,

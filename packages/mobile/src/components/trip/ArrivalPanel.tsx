@@ -3,8 +3,9 @@ import type {
   ArrivalText,
   StillCarExplanation,
 } from '@evenfare/shared/tracking/tripStatusText';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useTextColumnStyle } from '../../theme/useTextColumnStyle.ts';
 import { AppText } from '../ui/AppText.tsx';
 import { ArrivalTrack } from './ArrivalTrack.tsx';
 
@@ -29,7 +30,7 @@ export function ArrivalPanel({
   detail,
 }: ArrivalPanelProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const trackStyle = useTextColumnStyle(MIN_TRACK_WIDTH);
   return (
     <View testID="arrival-panel" style={styles.panel}>
       <View style={styles.row}>
@@ -54,9 +55,7 @@ export function ArrivalPanel({
             </AppText>
           )}
         </View>
-        <View
-          style={[styles.track, { flexBasis: MIN_TRACK_WIDTH * fontScale }]}
-        >
+        <View style={[styles.track, trackStyle]}>
           <ArrivalTrack labels={waypointLabels} progress={progress} />
         </View>
       </View>
@@ -77,5 +76,5 @@ const useStyles = createStylesHook(({ space }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   summary: { minWidth: '48%', maxWidth: '100%' },
   // The track runs in from the screen's edge.
-  track: { flexGrow: 1, flexShrink: 1, marginRight: -space.gutter },
+  track: { marginRight: -space.gutter },
 }));

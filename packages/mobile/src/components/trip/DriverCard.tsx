@@ -4,6 +4,7 @@ import type { BodyStyle } from '@evenfare/shared/contract/vehicles';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useTextColumnStyle } from '../../theme/useTextColumnStyle.ts';
 import { useAppTheme } from '../../theme/useAppTheme.ts';
 import { VehicleArt } from '../art/VehicleArt.tsx';
 import { AppText } from '../ui/AppText.tsx';
@@ -17,13 +18,14 @@ interface DriverCardProps {
 
 export function DriverCard({ driver, bodyStyle }: DriverCardProps) {
   const styles = useStyles();
+  const descriptionStyle = useTextColumnStyle(80);
   const { colors } = useAppTheme();
   const rating = driver.rating.toFixed(1);
 
   return (
     <Card style={styles.card}>
       <DriverAvatar driver={driver} />
-      <View style={styles.description}>
+      <View style={descriptionStyle}>
         <View style={styles.nameRow}>
           <AppText variant="strong">{driver.firstName}</AppText>
           <View
@@ -60,7 +62,6 @@ const useStyles = createStylesHook(({ colors, space }) => ({
     columnGap: space.md,
     padding: space.md,
   },
-  description: { flexGrow: 1, flexBasis: 80 },
   nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

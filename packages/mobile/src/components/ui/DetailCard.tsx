@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useTextColumnStyle } from '../../theme/useTextColumnStyle.ts';
 import { AppText } from './AppText.tsx';
 import { Card } from './Card.tsx';
 
@@ -19,10 +20,11 @@ export function DetailCard({
   children,
 }: DetailCardProps) {
   const styles = useStyles();
+  const summaryStyle = useTextColumnStyle(120);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, summaryStyle]}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
@@ -43,8 +45,6 @@ const useStyles = createStylesHook(({ space }) => ({
   card: { gap: space.lg },
   header: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   summary: {
-    flexGrow: 1,
-    flexBasis: 120,
     alignItems: 'flex-start',
     gap: space.xs,
   },

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useTextColumnStyle } from '../../theme/useTextColumnStyle.ts';
 import { TONE_COLORS, type Tone } from '../../theme/tones.ts';
 import { useAppTheme } from '../../theme/useAppTheme.ts';
 import { AppText } from './AppText.tsx';
@@ -39,6 +40,7 @@ export function OptionCard({
   children,
 }: OptionCardProps) {
   const styles = useStyles();
+  const descriptionStyle = useTextColumnStyle(88);
   const { colors } = useAppTheme();
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
@@ -51,7 +53,7 @@ export function OptionCard({
       >
         <View aria-hidden>{art}</View>
         <View style={styles.content}>
-          <View style={styles.description}>
+          <View style={descriptionStyle}>
             <AppText variant="strong">{title}</AppText>
             {subtitle !== undefined && (
               <View style={styles.statusRow}>
@@ -107,7 +109,6 @@ const useStyles = createStylesHook(({ colors, radii, space }) => ({
     alignItems: 'center',
     columnGap: space.sm,
   },
-  description: { flexGrow: 1, flexBasis: 88 },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radii.round },
   subtitle: { flexShrink: 1 },

@@ -1,6 +1,7 @@
 // A vertical list of places or events, joined by a line.
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.ts';
+import { useTextColumnStyle } from '../../theme/useTextColumnStyle.ts';
 import { AppText } from './AppText.tsx';
 import { WaypointMarker, type WaypointKind } from './WaypointMarker.tsx';
 
@@ -14,6 +15,7 @@ export interface TimelineEntry {
 
 export function Timeline({ entries }: { entries: readonly TimelineEntry[] }) {
   const styles = useStyles();
+  const descriptionStyle = useTextColumnStyle(120);
   return (
     <View role="list">
       {entries.map((entry, index) => {
@@ -28,7 +30,7 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }) {
               {hasNext && <View style={styles.line} />}
             </View>
             <View style={[styles.content, hasNext && styles.spaced]}>
-              <View style={styles.description}>
+              <View style={descriptionStyle}>
                 <AppText variant="label">{entry.title}</AppText>
                 {entry.detail !== undefined && (
                   <AppText variant="detail" color="muted">
@@ -66,5 +68,4 @@ const useStyles = createStylesHook(({ colors, radii, space }) => ({
     columnGap: space.md,
   },
   spaced: { paddingBottom: space.lg },
-  description: { flexGrow: 1, flexBasis: 120 },
 }));

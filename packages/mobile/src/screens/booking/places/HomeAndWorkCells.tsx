@@ -1,14 +1,12 @@
 // Home and Work as two equal cells. One that is not set yet asks for its address.
 import type { Place } from '@evenfare/shared/contract/places';
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { PlaceRow } from '../../../components/booking/PlaceRow.tsx';
 import { NAMED_PLACE_KINDS } from '../../../components/booking/savedPlaceKinds.ts';
 import { useSavedPlaces } from '../../../hooks/booking/useSavedPlaces.ts';
 import { createStylesHook } from '../../../theme/createStylesHook.ts';
-
-/** At the default text size. With less room, the cells stack. */
-const MIN_CELL_WIDTH = 120;
+import { useTextColumnStyle } from '../../../theme/useTextColumnStyle.ts';
 
 export function HomeAndWorkCells({
   onSelect,
@@ -16,9 +14,9 @@ export function HomeAndWorkCells({
   onSelect: (place: Place) => void;
 }) {
   const styles = useStyles();
+  const cellStyle = useTextColumnStyle(120);
   const navigation = useNavigation();
   const savedPlaces = useSavedPlaces();
-  const { fontScale } = useWindowDimensions();
 
   function handlePress(kind: 'home' | 'work') {
     const savedPlace = savedPlaces[kind];
@@ -31,10 +29,7 @@ export function HomeAndWorkCells({
   return (
     <View style={styles.cells}>
       {NAMED_PLACE_KINDS.map(({ kind, title, icon }) => (
-        <View
-          key={kind}
-          style={[styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }]}
-        >
+        <View key={kind} style={cellStyle}>
           <PlaceRow
             icon={icon}
             tone={savedPlaces[kind] ? 'accent' : 'neutral'}
@@ -50,5 +45,4 @@ export function HomeAndWorkCells({
 
 const useStyles = createStylesHook(({ space }) => ({
   cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -59,7 +59,8 @@ function ScheduleSummary({ flow: { area, schedule } }: { flow: BookingFlow }) {
 function formatConfirmLabel({ quote, vehicles: { selectedOffer } }: Checkout) {
   if (!quote || !selectedOffer) return 'Confirm';
   const fare = formatMoney(selectedOffer.fareCents, quote.currency);
-  return `Confirm ${selectedOffer.vehicleClass.displayName} · ${fare}`;
+  // No-break spaces keep a wrapped line from starting with the dot.
+  return `Confirm ${selectedOffer.vehicleClass.displayName}\u00a0·\u00a0${fare}`;
 }
 
 export function CheckoutFooter({ flow, checkout }: CheckoutFooterProps) {

@@ -99,12 +99,14 @@ export function VehicleChoiceContent({ flow, checkout }: VehicleChoiceProps) {
           <PillButton
             icon={Zap}
             label="Ride now"
+            isDisabled={checkout.isSubmitting}
             onPress={schedule.selectNow}
           />
         ) : (
           <PillButton
             icon={CalendarClock}
             label="Schedule"
+            isDisabled={checkout.isSubmitting}
             onPress={schedule.openPicker}
           />
         )}
