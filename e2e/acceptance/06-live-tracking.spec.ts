@@ -15,7 +15,7 @@ test('6. location events move the marker and update the ETA', async ({
   await expect(arrivalPanel).toContainText('6 min');
   // After a drag the camera is still, so only the car's moves shift its marker.
   await dragMap(page);
-  await expect(getButton(page, 'Recentre')).toBeVisible();
+  await expect(getButton(page, 'Recentre map')).toBeVisible();
   await waitForMapIdle(page);
   const firstBox = await getCarMarker(page).boundingBox();
 

@@ -24,7 +24,6 @@ function listSentFrames(type) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   backend = createFakeBackend();
   await launchApp(backend);

@@ -50,7 +50,6 @@ async function deliverNotice(channel, notice = buildNotice()) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   backend = createFakeBackend();
   backend.api.setResponse(endpoints.markNoticeRead);
   backend.api.setResponse(endpoints.registerDevice);

@@ -14,7 +14,6 @@ import {
 let backend;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   backend = createFakeBackend();
 });
 

@@ -62,7 +62,6 @@ async function signOutFromProfile() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   backend = createFakeBackend();
   backend.api.setResponse(endpoints.signOut);
   backend.api.setResponse(endpoints.requestSignInCode, {

@@ -101,7 +101,6 @@ async function receiveAgentReply(body) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   backend = createFakeBackend();
   server = installFakeSupport(backend.api);
   await launchApp(backend);

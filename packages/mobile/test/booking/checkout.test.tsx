@@ -33,7 +33,6 @@ function listIdempotencyKeys() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   backend = createBookingBackend();
 });
 

@@ -38,7 +38,6 @@ function setPosition(coordinate, accuracyM = 10) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-03-10T14:00:00Z') });
   backend = createBookingBackend();
 });
 

@@ -1,4 +1,5 @@
-// Renders the whole app on fake ports, and resets its module state after a test.
+// Renders the whole app on fake ports and fake timers, and resets its module
+// state after a test.
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
@@ -82,9 +83,9 @@ export async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
-/** Requires fake timers. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-10T14:00:00Z') }));
 afterEach(terminateApp);

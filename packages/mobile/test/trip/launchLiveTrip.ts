@@ -1,4 +1,4 @@
-// Launches the app with one ride on a fake server, under fake timers.
+// Launches the app with one ride on a fake server.
 import { endpoints } from '@evenfare/shared/contract/endpoints';
 import { isOpenStatus } from '@evenfare/shared/rules/rideTransitions';
 import { act, screen } from '@testing-library/react-native';
@@ -8,8 +8,6 @@ import {
   createFakeBackend,
   launchApp,
 } from '../support/launchApp.tsx';
-
-beforeEach(() => jest.useFakeTimers());
 
 export function getTripMap() {
   return screen.getByLabelText('Map of your ride');

@@ -72,7 +72,7 @@ test('another server sees a new class', async () => {
   expect(await listClassIds(peerApi)).not.toContain('limousine');
   await saveClass('limousine').expect(200);
   await expect
-    .poll(() => listClassIds(peerApi), { timeout: 10_000 })
+    .poll(() => listClassIds(peerApi))
     .toContain('limousine');
 });
 

@@ -129,7 +129,7 @@ describe('unknown outcomes', () => {
 
     expect(ride.status).toBe('requested');
     await expect
-      .poll(() => getRide(rider, ride), { timeout: 20_000 })
+      .poll(() => getRide(rider, ride))
       .toMatchObject({ status: 'matching' });
   });
 

@@ -8,7 +8,7 @@ import { startTestServer } from '../support/testServer.ts';
 import { openRiderSocket, openSocket } from '../support/testSocket.ts';
 import { buildSampleRequests, sendRequest } from './sampleRequests.ts';
 
-fc.configureGlobal({ seed: 20270108, endOnFailure: true });
+const PROPERTY_OPTIONS = { seed: 20270108, endOnFailure: true };
 
 const server = await startTestServer();
 const scenarios = createRideScenarios(server);
@@ -120,7 +120,7 @@ test.each(fuzzCases)(
           expect(response.status).toBeLessThan(500);
         }
       ),
-      { numRuns: RUNS_PER_FIELD * paths.length, unbiased: true }
+      { ...PROPERTY_OPTIONS, numRuns: RUNS_PER_FIELD * paths.length, unbiased: true }
     );
   }
 );
@@ -220,7 +220,7 @@ describe('stored text is returned unaltered', () => {
           await storeAndRead(await scenarios.createPayingRider(), expectedText)
         ).toBe(expectedText);
       }),
-      { numRuns: 15 }
+      { ...PROPERTY_OPTIONS, numRuns: 15 }
     );
   });
 });
