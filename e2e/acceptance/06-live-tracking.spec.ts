@@ -2,6 +2,8 @@ import { dragMap, getButton, waitForMapIdle } from '../pages/app.ts';
 import { getCarMarker, openLiveTrip } from '../pages/liveTrip.ts';
 import { expect, test } from '../support/fixtures.ts';
 
+test.use({ shouldLoadTiles: true });
+
 test('6. location events move the marker and update the ETA', async ({
   page,
   rider,

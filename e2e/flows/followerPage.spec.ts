@@ -9,6 +9,8 @@ import { getCarMarker, openFollowerPage } from '../pages/liveTrip.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { DRIVER } from '../support/rideActions.ts';
 
+test.use({ shouldLoadTiles: true });
+
 async function startTrip(rider, rides) {
   const ride = await rides.bookRide(rider);
   await rides.advanceRide(ride, 'in_trip');

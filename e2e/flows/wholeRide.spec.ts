@@ -12,6 +12,7 @@ import { expect, test } from '../support/fixtures.ts';
 
 test.use({
   serverEnvironment: { DEV_FLEET: 'on' },
+  shouldLoadTiles: true,
   viewport: { width: 1280, height: 900 },
   reducedMotion: 'no-preference',
 });

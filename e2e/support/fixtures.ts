@@ -31,6 +31,16 @@ export const test = baseTest.extend({
 
   rides: ({ backend }, use) => use(createRideActions(backend)),
 
+  /** Tiles are empty by default, because software WebGL is slow to draw them. */
+  shouldLoadTiles: [false, { option: true }],
+
+  context: async ({ context, shouldLoadTiles }, use) => {
+    if (!shouldLoadTiles) {
+      await context.route('**/*.mvt', route => route.fulfill({ status: 204 }));
+    }
+    await use(context);
+  },
+
   page: async ({ page }, use) => {
     const uncaughtErrors = [];
     page.on('pageerror', error => uncaughtErrors.push(error.stack));

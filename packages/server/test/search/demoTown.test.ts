@@ -5,13 +5,13 @@ import {
   DEMO_RIDER_POSITION,
   writeDemoTown,
 } from '../../dev/demoTown/writeDemoTown.ts';
-import { importCity } from '../../src/services/cities/importCity.ts';
+import { importCityFile } from '../support/importCityFile.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createPlacesClient } from './searchTown.ts';
 
 const server = await startTestServer();
 const { db, settings } = server.context;
-const { area } = await importCity(
+const { area } = await importCityFile(
   server.context,
   await writeDemoTown(path.join(settings.dataDirectory, 'first'))
 );

@@ -3,7 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import escapeHtml from 'escape-html';
-import { importCity } from '../../src/services/cities/importCity.ts';
+import { importCityFile } from './importCityFile.ts';
 
 const METERS_PER_DEGREE = 111_195;
 const POLYGON_MARGIN_M = 1000;
@@ -161,7 +161,7 @@ export async function importTextMap(
   const directory = await mkdtemp(path.join(tmpdir(), 'evenfare-map-'));
   try {
     const cityFilePath = await writeCityFiles(directory, textMap, cityFields);
-    return await importCity(storageContext, cityFilePath, importOptions);
+    return await importCityFile(storageContext, cityFilePath, importOptions);
   } finally {
     await rm(directory, { recursive: true });
   }
