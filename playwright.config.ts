@@ -23,6 +23,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests' },
-    { name: 'screenshots', testDir: 'e2e/screens', timeout: 600_000, use: { shouldLoadTiles: true } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screens',
+      timeout: 600_000,
+      use: { shouldLoadTiles: true },
+    },
   ],
 });

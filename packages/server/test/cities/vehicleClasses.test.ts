@@ -71,9 +71,7 @@ test('another server sees a new class', async () => {
   const peerApi = (await server.startPeer()).createClient(rider.token);
   expect(await listClassIds(peerApi)).not.toContain('limousine');
   await saveClass('limousine').expect(200);
-  await expect
-    .poll(() => listClassIds(peerApi))
-    .toContain('limousine');
+  await expect.poll(() => listClassIds(peerApi)).toContain('limousine');
 });
 
 test('a change whose notification was lost appears after a resync', async () => {

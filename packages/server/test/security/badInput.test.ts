@@ -120,7 +120,11 @@ test.each(fuzzCases)(
           expect(response.status).toBeLessThan(500);
         }
       ),
-      { ...PROPERTY_OPTIONS, numRuns: RUNS_PER_FIELD * paths.length, unbiased: true }
+      {
+        ...PROPERTY_OPTIONS,
+        numRuns: RUNS_PER_FIELD * paths.length,
+        unbiased: true,
+      }
     );
   }
 );
