@@ -27,7 +27,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a run also transpiles React Native's lazy imports.
   testTimeout: 60_000,
-  // On a cold cache, every worker transpiles the same 1,500 modules.
+  // On a cold cache, every worker transpiles the same modules.
   maxWorkers: 2,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
