@@ -95,14 +95,12 @@ function joinSegments(segments: Segment[]): Point[] {
 export function connectRoads(roads: Feature[]): Feature[] {
   const segmentedRoads = roads.map(road => ({
     tags: road.tags,
-    segments: road.points
-      .slice(1)
-      .map((end, index): Segment => ({
-        road,
-        start: getVertex(road.points, index),
-        end,
-        crossings: [],
-      })),
+    segments: road.points.slice(1).map((end, index): Segment => ({
+      road,
+      start: getVertex(road.points, index),
+      end,
+      crossings: [],
+    })),
   }));
   recordCrossings(segmentedRoads.flatMap(road => road.segments));
   return segmentedRoads

@@ -17,7 +17,13 @@ interface RideLinkCardProps {
   onPress: () => void;
 }
 
-export function RideLinkCard({ bodyStyle, title, detail, isLive = false, onPress }: RideLinkCardProps) {
+export function RideLinkCard({
+  bodyStyle,
+  title,
+  detail,
+  isLive = false,
+  onPress,
+}: RideLinkCardProps) {
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()}>

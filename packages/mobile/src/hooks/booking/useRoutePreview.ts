@@ -6,7 +6,9 @@ import { callApi } from '../../services/api/callApi.ts';
 export function useRoutePreview(trip: Trip | null) {
   const { data } = useQuery({
     queryKey: ['routePreview', trip],
-    queryFn: trip ? () => callApi(placeEndpoints.planRoute, { body: trip }) : skipToken,
+    queryFn: trip
+      ? () => callApi(placeEndpoints.planRoute, { body: trip })
+      : skipToken,
   });
   return data;
 }
