@@ -77,6 +77,8 @@ export function MapSheet({
     >
       <BottomSheetScrollView
         key={contentKey}
+        // A hardware keyboard can then scroll content with no enabled control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[
