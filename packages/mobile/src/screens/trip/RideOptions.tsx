@@ -5,15 +5,14 @@ import { isAssignedStatus } from '@evenfare/shared/rules/rideTransitions';
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import Route from 'lucide-react-native/icons/route';
 import { View } from 'react-native';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog.tsx';
 import { SettingsRow } from '../../components/ui/SettingsRow.tsx';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.ts';
 import { useOpenRides } from '../../hooks/useOpenRides.ts';
-import { disablePickupPin } from '../../services/rides.ts';
 import { revokeShareLink } from '../../services/tripSharing.ts';
+import { DisablePinRow } from './DisablePinRow.tsx';
 
 export function RideOptions({ ride }: { ride: Ride }) {
   const navigation = useNavigation();
@@ -21,7 +20,6 @@ export function RideOptions({ ride }: { ride: Ride }) {
     ({ id }) => id !== ride.id
   );
   const revocation = useConfirmedAction(() => revokeShareLink(ride.id));
-  const pinRemoval = useConfirmedAction(() => disablePickupPin(ride.id));
 
   return (
     <View>
@@ -49,27 +47,13 @@ export function RideOptions({ ride }: { ride: Ride }) {
           onPress={revocation.openDialog}
         />
       )}
-      {ride.pin !== null && (
-        <SettingsRow
-          icon={LockOpen}
-          label="Turn off PIN"
-          onPress={pinRemoval.openDialog}
-        />
-      )}
+      <DisablePinRow ride={ride} />
       <ConfirmDialog
         {...revocation.dialogProps}
         title="Stop sharing this trip?"
         message="The link stops working for everyone who has it. You can share a new one at any time."
         confirmLabel="Stop sharing"
         cancelLabel="Keep sharing"
-        isDestructive
-      />
-      <ConfirmDialog
-        {...pinRemoval.dialogProps}
-        title="Turn off the PIN for this ride?"
-        message="Your driver can then start the trip without it. Check the plate before you get in."
-        confirmLabel="Turn off PIN"
-        cancelLabel="Keep PIN"
         isDestructive
       />
     </View>

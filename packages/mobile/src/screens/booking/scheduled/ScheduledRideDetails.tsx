@@ -8,6 +8,7 @@ import { listTripPins } from '@evenfare/shared/rules/waypointRoles';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plane from 'lucide-react-native/icons/plane';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ import { DetailCard } from '../../../components/ui/DetailCard.tsx';
 import { Timeline } from '../../../components/ui/Timeline.tsx';
 import { useServerNow } from '../../../hooks/useServerNow.ts';
 import { createStylesHook } from '../../../theme/createStylesHook.ts';
+import { DisablePinRow } from '../../trip/DisablePinRow.tsx';
 import { ScheduledRideActions } from './ScheduledRideActions.tsx';
 
 interface ScheduledRideDetailsProps {
@@ -79,6 +81,9 @@ export function ScheduledRideDetails({
         {ride.flightNumber !== null && (
           <InfoRow icon={Plane}>{`Flight ${ride.flightNumber}`}</InfoRow>
         )}
+        {ride.pin !== null && (
+          <InfoRow icon={Lock}>{`Pickup PIN ${ride.pin}`}</InfoRow>
+        )}
         <View style={styles.actions}>
           <ScheduledRideActions ride={ride} />
         </View>
@@ -96,6 +101,7 @@ export function ScheduledRideDetails({
           {`${formatPaymentMethod(ride.paymentMethod)} is charged when the trip ends.`}
         </InfoRow>
       )}
+      <DisablePinRow ride={ride} />
     </View>
   );
 }
