@@ -1,6 +1,8 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { startFaultProxy } from '../../bench/survival/faultProxy.ts';
 import { runSurvivalTest } from '../../bench/survival/runSurvivalTest.ts';
+import { openDatabase } from '../../src/db/database.ts';
+import { isConnectivityError } from '../../src/db/isConnectivityError.ts';
 import { createLogger } from '../../src/logger.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -26,6 +28,14 @@ test.each(['cutConnections', 'stallConnections'])(
     await vi.waitFor(() => rider.api.get('/me').expect(200), 20_000);
   }
 );
+
+test('a connection cut during its setup queries is a connectivity error', async () => {
+  const { sequelize } = openDatabase(proxy.databaseUrl);
+  proxy.cutConnectionAt('SET TIME ZONE');
+  const error = await sequelize.authenticate().catch(error => error);
+  await sequelize.close();
+  expect(isConnectivityError(error)).toBe(true);
+});
 
 test(
   'rides survive killed servers, database faults and lost provider replies',
