@@ -22,7 +22,8 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    { name: 'tests' },
+    { name: 'tests', testIgnore: '**/screens/*.spec.ts' },
+    { name: 'accessibility', testDir: 'e2e/screens' },
     {
       name: 'screenshots',
       testDir: 'e2e/screens',
