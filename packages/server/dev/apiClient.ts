@@ -21,8 +21,21 @@ export type ApiClient = <E extends Endpoint>(
   input: EndpointInput<E>
 ) => Promise<EndpointResponse<E>>;
 
+/** The part of `fetch` that the client needs. */
+export type Transport = (
+  url: URL,
+  request: { method: string; headers: Record<string, string>; body?: string }
+) => Promise<Pick<Response, 'ok' | 'text'>>;
+
+const fetchWithTimeout: Transport = (url, request) =>
+  fetch(url, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+
 /** The client throws ApiError for an error response. `token` is a session token or the ops key. */
-export function createApiClient(baseUrl: string, token = ''): ApiClient {
+export function createApiClient(
+  baseUrl: string,
+  token = '',
+  sendRequest = fetchWithTimeout
+): ApiClient {
   return async <E extends Endpoint>(endpoint: E, input: EndpointInput<E>) => {
     const { params, query = {}, headers, body } = input as RequestParts;
     const url = new URL(buildEndpointPath(endpoint, params), baseUrl);
@@ -32,7 +45,7 @@ export function createApiClient(baseUrl: string, token = ''): ApiClient {
       }
     }
 
-    const response = await fetch(url, {
+    const response = await sendRequest(url, {
       method: endpoint.method.toUpperCase(),
       headers: {
         authorization: `Bearer ${token}`,
@@ -40,7 +53,6 @@ export function createApiClient(baseUrl: string, token = ''): ApiClient {
         ...headers,
       },
       body: JSON.stringify(body),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     const text = await response.text();
     if (!response.ok) {

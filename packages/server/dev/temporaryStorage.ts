@@ -42,3 +42,10 @@ export async function deleteTemporaryStorage(
   await dropDatabase(storage.DATABASE_URL);
   await rm(storage.DATA_DIR, { recursive: true });
 }
+
+export async function withTemporaryStorage<Result>(
+  action: (storage: TemporaryStorage) => Promise<Result>
+): Promise<Result> {
+  const storage = await createTemporaryStorage();
+  return action(storage).finally(() => deleteTemporaryStorage(storage));
+}

@@ -1,9 +1,9 @@
 // Starts HTTP, WebSockets and jobs with the dependencies an entry point supplies.
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Router } from 'express';
 import { buildExpressApp } from './app.ts';
+import { createHttpServer } from './createHttpServer.ts';
 import { ChangeFeed } from './db/changeFeed.ts';
 import { openDatabase } from './db/database.ts';
 import { startJobScheduler } from './jobs/scheduler.ts';
@@ -11,8 +11,6 @@ import { attachSocketServer } from './realtime/socketServer.ts';
 import type { ServiceContext } from './services/context.ts';
 
 const QUERY_TIMEOUT_MS = 5000;
-// Longer than the usual 60 s idle timeout of a load balancer.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const CONNECTION_BACKLOG = 4096;
 
 interface ServerOptions extends Pick<
@@ -48,10 +46,7 @@ export async function startServer({
     context,
     createAdditionalRouters?.(context) ?? []
   );
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    app
-  );
+  const httpServer = createHttpServer(app);
   const closeSockets = attachSocketServer(context, httpServer);
   httpServer.listen(settings.port, settings.host, CONNECTION_BACKLOG);
   await once(httpServer, 'listening');

@@ -6,6 +6,7 @@ import { healthEndpoints } from '@evenfare/shared/contract/health';
 import { json, Router, type Request, type Response } from 'express';
 import type { RawResponse, Route } from '../routes/defineRoute.ts';
 import { authenticateOps } from '../services/auth/authenticateOps.ts';
+import { createCachedAuthenticator } from '../services/auth/sessionCache.ts';
 import { authenticateRider } from '../services/auth/sessions.ts';
 import type { ServiceContext } from '../services/context.ts';
 import {
@@ -65,9 +66,10 @@ export function createApiRouter(
   const { limits } = context.settings;
   const limitAddress = createRequestLimiter(limits.requestsPerMinutePerAddress);
   const limitRider = createRequestLimiter(limits.requestsPerMinutePerRider);
+  const authenticateFromCache = createCachedAuthenticator(context);
 
   async function authorizeRequest(
-    endpoint: Endpoint,
+    { endpoint, acceptsCachedSession }: Route,
     token: string,
     clientAddress: string
   ) {
@@ -79,7 +81,9 @@ export function createApiRouter(
     if (endpoint.access === 'public') {
       return null;
     }
-    const session = await authenticateRider(context, token);
+    const session = acceptsCachedSession
+      ? await authenticateFromCache(token)
+      : await authenticateRider(context, token);
     await limitRider(session.userId);
     return session;
   }
@@ -96,7 +100,7 @@ export function createApiRouter(
       }
       const clientAddress = request.ip ?? '';
       const session = await authorizeRequest(
-        endpoint,
+        route,
         getBearerToken(request),
         clientAddress
       );

@@ -5,7 +5,11 @@ import { presentArea } from '../presenters/presentArea.ts';
 import { listAreas } from '../services/areas/catalog.ts';
 import { setAreaActive } from '../services/areas/setAreaActive.ts';
 import { readMapTile } from '../services/tiles/tileFiles.ts';
-import { defineRoute, type RawResponse } from './defineRoute.ts';
+import {
+  defineCityDataRoute,
+  defineRoute,
+  type RawResponse,
+} from './defineRoute.ts';
 
 // A tile's path names its dataset, so its content never changes.
 const TILE_HEADERS = {
@@ -29,7 +33,7 @@ function createTileResponse(
 }
 
 export const areaRoutes = [
-  defineRoute(areaEndpoints.listAreas, async context => {
+  defineCityDataRoute(areaEndpoints.listAreas, async context => {
     const areas = await listAreas(context);
     return {
       items: areas

@@ -26,6 +26,7 @@ type RouteResult<E extends Endpoint> = E extends { contentType: string }
 
 export interface Route {
   endpoint: Endpoint;
+  acceptsCachedSession?: boolean;
   handleRequest(context: ServiceContext, request: object): unknown;
 }
 
@@ -37,4 +38,18 @@ export function defineRoute<E extends Endpoint>(
   ) => RouteResult<E> | Promise<RouteResult<E>>
 ): Route {
   return { endpoint, handleRequest };
+}
+
+/**
+ * Defines a route whose result is the same for every rider. Its handler is given
+ * no session, so a cached session check is enough.
+ */
+export function defineCityDataRoute<E extends Endpoint>(
+  endpoint: E,
+  handleRequest: (
+    context: ServiceContext,
+    request: ParsedEndpointInput<E>
+  ) => Promise<RouteResult<E>>
+): Route {
+  return { endpoint, handleRequest, acceptsCachedSession: true };
 }

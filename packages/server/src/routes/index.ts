@@ -1,8 +1,9 @@
-// The route table. billingRoutes must precede rideRoutes, or `/rides/:id`
-// would match `/rides/export.csv`.
+// The route table. Express tries routes in order, so the most frequent are first.
+// billingRoutes must precede rideRoutes, or `/rides/:id` would match `/rides/export.csv`.
 import { accountRoutes } from './account.ts';
 import { areaRoutes } from './areas.ts';
 import { billingRoutes } from './billing.ts';
+import { healthRoutes } from './health.ts';
 import { noticeRoutes } from './notices.ts';
 import { opsRideRoutes } from './opsRides.ts';
 import { paymentMethodRoutes } from './paymentMethods.ts';
@@ -15,23 +16,22 @@ import { sharingRoutes } from './sharing.ts';
 import { supportRoutes } from './support.ts';
 import { trackingRoutes } from './tracking.ts';
 import { vehicleRoutes } from './vehicles.ts';
-import { healthRoutes } from './health.ts';
 
 export const routes = [
-  ...healthRoutes,
-  ...accountRoutes,
-  ...areaRoutes,
-  ...billingRoutes,
-  ...noticeRoutes,
-  ...opsRideRoutes,
-  ...paymentMethodRoutes,
   ...placeRoutes,
-  ...quoteRoutes,
-  ...rideRoutes,
   ...routingRoutes,
+  ...trackingRoutes,
+  ...vehicleRoutes,
+  ...areaRoutes,
+  ...quoteRoutes,
+  ...healthRoutes,
+  ...billingRoutes,
+  ...rideRoutes,
+  ...opsRideRoutes,
+  ...accountRoutes,
+  ...noticeRoutes,
+  ...paymentMethodRoutes,
   ...savedPlaceRoutes,
   ...sharingRoutes,
   ...supportRoutes,
-  ...trackingRoutes,
-  ...vehicleRoutes,
 ];

@@ -1,9 +1,9 @@
 import { placeEndpoints } from '@evenfare/shared/contract/places';
 import { planRoute } from '../services/routing/planRoute.ts';
-import { defineRoute } from './defineRoute.ts';
+import { defineCityDataRoute } from './defineRoute.ts';
 
 export const routingRoutes = [
-  defineRoute(placeEndpoints.planRoute, async (context, { body }) => {
+  defineCityDataRoute(placeEndpoints.planRoute, async (context, { body }) => {
     const { route } = await planRoute(context, body);
     return route;
   }),

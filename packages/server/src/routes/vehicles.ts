@@ -4,15 +4,15 @@ import { listVehicleClasses } from '../services/areas/catalog.ts';
 import { listNearbyVehicles } from '../services/vehicles/listNearbyVehicles.ts';
 import { saveVehicleClass } from '../services/vehicles/saveVehicleClass.ts';
 import { saveVehicleReports } from '../services/vehicles/vehicleReports.ts';
-import { defineRoute } from './defineRoute.ts';
+import { defineCityDataRoute, defineRoute } from './defineRoute.ts';
 
 export const vehicleRoutes = [
-  defineRoute(vehicleEndpoints.listVehicleClasses, async context => {
+  defineCityDataRoute(vehicleEndpoints.listVehicleClasses, async context => {
     const vehicleClasses = await listVehicleClasses(context);
     return { items: vehicleClasses.filter(({ active }) => active) };
   }),
 
-  defineRoute(
+  defineCityDataRoute(
     vehicleEndpoints.listNearbyVehicles,
     async (context, { query }) => ({
       items: await listNearbyVehicles(context, query),

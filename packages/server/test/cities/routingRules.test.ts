@@ -167,6 +167,27 @@ describe('a town with a long bridge and an island', async () => {
   });
 });
 
+test('a pin beside a disconnected lane starts on the road network', async () => {
+  const rows = [
+    'abcdefghij',
+    'klmnopqrst',
+    'ABCDEFGHIJ',
+    'KLMNOPQRST',
+    '0123456789',
+    'uvwxyzUVWX',
+  ];
+  const columns = [...rows[0]].map((_name, index) =>
+    rows.map(row => row[index]).join('')
+  );
+  const { routeThrough } = await openMap({
+    drawing: ['YZ', ...rows].join('\n'),
+    ways: Object.fromEntries(
+      ['YZ', ...rows, ...columns].map(way => [way, STREET])
+    ),
+  });
+  expect((await routeThrough('Z', 'B')).path).toMatch(/^b/);
+});
+
 test('priced time uses a typical speed, not the speed limit', async () => {
   const { routeThrough } = await openMap({
     drawing: 'A-------------------B',

@@ -31,11 +31,13 @@ export async function findRoute(
   router: Router,
   coordinates: Coordinate[]
 ): Promise<Route | null> {
-  const locations = coordinates.map(coordinate =>
-    createCurbLocation(coordinate)
-  );
+  // The nearest roads are nearly always connected, so only a retry checks that.
+  const nearestRoads = coordinates.map(coordinate => ({
+    ...createCurbLocation(coordinate),
+    minimum_reachability: 0,
+  }));
   const response =
-    (await requestRoute(router, locations)) ??
+    (await requestRoute(router, nearestRoads)) ??
     (await requestRoute(
       router,
       await resolveCurbLocations(router, coordinates)

@@ -4,6 +4,8 @@ import { CAR_COSTING, type Router } from './router.ts';
 
 export interface RouterLocation extends Coordinate {
   search_filter?: Record<string, string | boolean>;
+  /** How many junctions a road must connect to before Valhalla looks no further. */
+  minimum_reachability?: number;
 }
 
 /** A place where a rider gets in or out: never a motorway, its ramp or a tunnel. */

@@ -6,7 +6,7 @@ import {
 } from '@evenfare/shared/geo/distance';
 import { isInsidePolygon } from '@evenfare/shared/rules/coverage';
 import { computeBounds } from '../cities/bounds.ts';
-import { findMinimum } from './collections.ts';
+import { findMinimum } from '../collections.ts';
 
 export const METERS_PER_DEGREE = 111_195;
 

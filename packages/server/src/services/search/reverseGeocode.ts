@@ -10,7 +10,7 @@ import { listAreas } from '../areas/catalog.ts';
 import type { ServiceContext } from '../context.ts';
 import { selectNearestAddress } from './addressTable.ts';
 import { loadCityIndexes, type CityIndex } from './cityIndex.ts';
-import { findMinimum } from './collections.ts';
+import { findMinimum } from '../collections.ts';
 import {
   convertEntryToPlace,
   describePlace,

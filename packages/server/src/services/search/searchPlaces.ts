@@ -3,7 +3,7 @@ import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { ServiceContext } from '../context.ts';
 import { loadActiveCityIndexes, type CityIndex } from './cityIndex.ts';
-import { deduplicateBy } from './collections.ts';
+import { deduplicateBy } from '../collections.ts';
 import { describeDistinctPlaces } from './describePlace.ts';
 import { COSTS } from './matching/costs.ts';
 import { removeWeakGuesses, selectBest } from './matching/ranking.ts';

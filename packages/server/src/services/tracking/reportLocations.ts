@@ -3,6 +3,7 @@ import type { LocationReport } from '@evenfare/shared/contract/tracking';
 import { classifyArrivalEstimate } from '@evenfare/shared/rules/lateness';
 import pMap from 'p-map';
 import { acceptedLocationCounter } from '../../metrics.ts';
+import { groupBy } from '../collections.ts';
 import type { ServiceContext } from '../context.ts';
 import { batchServiceCalls } from '../createBatcher.ts';
 import { recordArrivalEstimate } from '../rides/recordArrivalEstimate.ts';
@@ -33,13 +34,10 @@ export async function reportLocations(
   significantReports.sort(
     (first, second) => Date.parse(first.at) - Date.parse(second.at)
   );
-  const rideIds = new Set(significantReports.map(report => report.rideId));
   await pMap(
-    rideIds,
-    async rideId => {
-      for (const report of significantReports.filter(
-        report => report.rideId === rideId
-      )) {
+    groupBy(significantReports, report => report.rideId).values(),
+    async rideReports => {
+      for (const report of rideReports) {
         await recordArrivalEstimate(context, report);
       }
     },

@@ -2,7 +2,7 @@
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { Tags } from '../../cities/mapData.ts';
 import { classifyPlace, type Category } from '../categories.ts';
-import { groupBy } from '../collections.ts';
+import { groupBy } from '../../collections.ts';
 import type { IndexingContext } from './indexingContext.ts';
 import { iterateFeatures, type MapFeature } from './mapFeatures.ts';
 import { cleanName, readAlternativeNames } from './readNames.ts';

@@ -2,7 +2,7 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { MapWay } from '../../cities/mapData.ts';
-import { findMinimum, groupBy } from '../collections.ts';
+import { findMinimum, groupBy } from '../../collections.ts';
 import { computeExtent } from '../geometry.ts';
 import type { Crossing } from '../searchEntry.ts';
 import type { Lexicon } from '../text/lexicon.ts';

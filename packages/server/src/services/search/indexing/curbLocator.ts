@@ -3,7 +3,7 @@ import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { computeBounds } from '../../cities/bounds.ts';
 import type { MapWay, Tags } from '../../cities/mapData.ts';
-import { groupBy } from '../collections.ts';
+import { groupBy } from '../../collections.ts';
 import {
   findNearest,
   listSegments,

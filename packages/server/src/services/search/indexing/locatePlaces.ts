@@ -2,7 +2,7 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { computeBounds } from '../../cities/bounds.ts';
-import { findMinimum } from '../collections.ts';
+import { findMinimum } from '../../collections.ts';
 import { isInsideOutline, projectOntoLines } from '../geometry.ts';
 import { SpatialIndex } from '../spatialIndex.ts';
 import { formatStreetAddress, parseHouseNumbers } from '../text/houseNumber.ts';

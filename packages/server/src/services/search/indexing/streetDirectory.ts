@@ -2,7 +2,7 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { computeBounds } from '../../cities/bounds.ts';
-import { findMinimum, groupBy } from '../collections.ts';
+import { findMinimum, groupBy } from '../../collections.ts';
 import {
   computeExtent,
   listSegments,

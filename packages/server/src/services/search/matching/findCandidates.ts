@@ -1,6 +1,6 @@
 // Narrows a city's entries to a bounded number that are worth scoring.
 import type { Coordinate } from '@evenfare/shared/contract/places';
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import type { IndexedEntry, NameIndex } from './nameIndex.ts';
 import type { Term } from './terms.ts';
 import type { Word } from './vocabulary.ts';

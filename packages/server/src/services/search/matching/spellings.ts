@@ -1,6 +1,6 @@
 // Collects and sorts the ways to write a city's words.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { groupBy } from '../collections.ts';
+import { groupBy } from '../../collections.ts';
 import type { Lexicon } from '../text/lexicon.ts';
 import { COSTS } from './costs.ts';
 import type { Spelling, Word } from './vocabulary.ts';

@@ -2,7 +2,7 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import type { Database } from '../../../db/database.ts';
 import type { CityIndex } from '../cityIndex.ts';
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import type { FoundPlace } from '../describePlace.ts';
 import type { SearchScope } from '../matching/findCandidates.ts';
 import { matchEntries, type EntryMatch } from '../matching/matchEntries.ts';

@@ -2,7 +2,7 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import { selectAddressesByNumber } from '../addressTable.ts';
-import { groupBy } from '../collections.ts';
+import { groupBy } from '../../collections.ts';
 import { COSTS } from '../matching/costs.ts';
 import { computeProminence, selectBest } from '../matching/ranking.ts';
 import type { SearchAddress } from '../searchEntry.ts';
