@@ -18,7 +18,7 @@ interface NumberedRoad extends MapWay {
 }
 
 /** A coarse filter. Valhalla applies the full access rules. */
-function mayAllowCars({ tags }: MapWay): boolean {
+export function mayAllowCars({ tags }: MapWay): boolean {
   return (
     tags.highway !== undefined &&
     (!CAR_FREE_HIGHWAY_PATTERN.test(tags.highway) ||
