@@ -36,3 +36,18 @@ export function findMinimum<Item>(
   }
   return minimumItem;
 }
+
+/** The index of the first item that is not less than `value`, or the length if there is none. */
+export function findLowerBound<Item extends number | string>(
+  sortedItems: Item[],
+  value: Item
+): number {
+  let low = 0;
+  let high = sortedItems.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((sortedItems[middle] as Item) < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

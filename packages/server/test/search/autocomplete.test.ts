@@ -123,6 +123,15 @@ describe('places with one name', () => {
 
     expect(place.detail).toContain('Eastlake Road');
   });
+
+  test.each([
+    'daily grind near buzzelli library',
+    'coffee next to the library',
+  ])('start with the one nearest the landmark in %j', async query => {
+    const [place] = await searchPlaces(query, town.getCorner('Eastlake Road'));
+
+    expect(place.detail).toContain('Testville Street');
+  });
 });
 
 describe('any query', () => {

@@ -54,7 +54,10 @@ export const ENGLISH_TOWN = {
       { name: 'Broadway Pharmacy', amenity: 'pharmacy' },
     ],
     'Maine Street': ['100', { name: 'Millbrook', place: 'suburb' }],
-    'Testville Street': [COFFEE_SHOP],
+    'Testville Street': [
+      COFFEE_SHOP,
+      { name: 'Buzzelli Library', amenity: 'library' },
+    ],
     'Garden Way': PARK_NAMES.map(name => ({
       name: `${name} Park`,
       leisure: 'park',
@@ -85,6 +88,7 @@ export const QUERY_KINDS = [
       'neptnue theatre': 'Neptune Theatre',
       milbrook: 'Millbrook',
       nepyun: 'Neptune Theatre',
+      buzeli: 'Buzzelli Library',
     },
   ],
   [
@@ -189,6 +193,7 @@ export const QUERY_KINDS = [
     'two streets',
     {
       'main & broadway': 'Main Street & Broadway',
+      'main n broadway': 'Main Street & Broadway',
       'broadway at w 59': 'Broadway & West 59th Street',
       'corner of parker and broadway': 'Parker Street & Broadway',
       'the intersection of main and broadway': 'Main Street & Broadway',

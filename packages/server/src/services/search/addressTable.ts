@@ -1,66 +1,83 @@
-// Reads house numbers, which are too many to hold in memory.
-import type { Coordinate } from '@evenfare/shared/contract/places';
+// A city's house numbers in memory. They are held as columns, because a million
+// objects would take several times the space.
 import type { Database } from '../../db/database.ts';
-import { getLongitudeScale, METERS_PER_DEGREE } from './geometry.ts';
+import { findLowerBound } from '../collections.ts';
 import type { SearchAddress } from './searchEntry.ts';
 
-const COLUMNS = 'street_id AS "streetId", number, suffix, lat, lon';
-const SELECT_ON_STREET = `SELECT ${COLUMNS} FROM search_addresses WHERE dataset_id = $1 AND street_id = street.id`;
-const MAX_SUFFIX_COUNT = 100;
-
-interface HouseNumberQuery {
-  datasetId: string;
-  number: number;
-  /** The streets on which to look for `number`. */
-  streetIds: number[];
-  /** The streets for which to also return its neighbors and both ends. */
-  estimatedStreetIds: number[];
+/** Parallel arrays, sorted by number and then suffix. */
+interface StreetAddresses {
+  streetId: number;
+  numbers: number[];
+  suffixes: string[];
+  lats: number[];
+  lons: number[];
 }
 
-export function selectAddressesByNumber(
-  db: Database,
-  { datasetId, number, streetIds, estimatedStreetIds }: HouseNumberQuery
-): Promise<SearchAddress[]> {
-  return db.selectRows<SearchAddress>(
-    `SELECT address.* FROM unnest($3::integer[]) AS street (id), LATERAL (
-       ${SELECT_ON_STREET} AND number = $2 LIMIT ${MAX_SUFFIX_COUNT}
-     ) AS address
-     UNION
-     SELECT address.* FROM unnest($4::integer[]) AS street (id), LATERAL (
-       (${SELECT_ON_STREET} AND number < $2 ORDER BY number DESC LIMIT 1)
-       UNION ALL (${SELECT_ON_STREET} AND number > $2 ORDER BY number LIMIT 1)
-       UNION ALL (${SELECT_ON_STREET} ORDER BY number LIMIT 1)
-       UNION ALL (${SELECT_ON_STREET} ORDER BY number DESC LIMIT 1)
-     ) AS address
-     ORDER BY number, suffix`,
-    [datasetId, number, streetIds, estimatedStreetIds]
-  );
-}
+/** Keyed by street id. A street with no mapped number is absent. */
+export type AddressTable = Map<number, StreetAddresses>;
 
-/** Searches the square that extends `radiusM` from `point`. */
-export async function selectNearestAddress(
+/** Other requests are served between pages. */
+const STREETS_PER_PAGE = 200;
+
+export async function loadAddressTable(
   db: Database,
   datasetId: string,
-  point: Coordinate,
-  radiusM: number
-): Promise<SearchAddress | undefined> {
-  const [address] = await db.selectRows<SearchAddress>(
-    `SELECT ${COLUMNS} FROM search_addresses
-     WHERE dataset_id = $1
-       AND lat_band = ANY (ARRAY(SELECT generate_series(
-         floor(($2::float8 - $4::float8) * 1000)::integer,
-         floor(($2 + $4) * 1000)::integer
-       )))
-       AND lon BETWEEN $3::float8 - $4 / $5::float8 AND $3 + $4 / $5
-     ORDER BY (lat - $2) ^ 2 + ((lon - $3) * $5) ^ 2, number, suffix
-     LIMIT 1`,
-    [
-      datasetId,
-      point.lat,
-      point.lon,
-      radiusM / METERS_PER_DEGREE,
-      getLongitudeScale(point.lat),
-    ]
-  );
-  return address;
+  streetCount: number
+): Promise<AddressTable> {
+  const table: AddressTable = new Map();
+  for (let firstId = 0; firstId < streetCount; firstId += STREETS_PER_PAGE) {
+    const page = await db.selectRows<StreetAddresses>(
+      `SELECT street_id AS "streetId",
+         json_agg(number ORDER BY number, suffix) AS numbers,
+         json_agg(suffix ORDER BY number, suffix) AS suffixes,
+         json_agg(lat ORDER BY number, suffix) AS lats,
+         json_agg(lon ORDER BY number, suffix) AS lons
+       FROM search_addresses
+       WHERE dataset_id = $1 AND street_id >= $2 AND street_id < $3
+       GROUP BY street_id`,
+      [datasetId, firstId, firstId + STREETS_PER_PAGE]
+    );
+    for (const street of page) table.set(street.streetId, street);
+  }
+  return table;
+}
+
+function readAddress(street: StreetAddresses, index: number): SearchAddress {
+  return {
+    streetId: street.streetId,
+    number: street.numbers[index] as number,
+    suffix: street.suffixes[index] as string,
+    lat: street.lats[index] as number,
+    lon: street.lons[index] as number,
+  };
+}
+
+/** The addresses that have `number`, with any suffix. */
+export function findAddresses(
+  table: AddressTable,
+  streetId: number,
+  number: number
+): SearchAddress[] {
+  const street = table.get(streetId);
+  if (!street) return [];
+  const addresses: SearchAddress[] = [];
+  let index = findLowerBound(street.numbers, number);
+  while (street.numbers[index] === number) {
+    addresses.push(readAddress(street, index++));
+  }
+  return addresses;
+}
+
+/** The two neighbors of an unmapped `number` and both ends of its street, in ascending order. */
+export function listSurroundingAddresses(
+  table: AddressTable,
+  streetId: number,
+  number: number
+): SearchAddress[] {
+  const street = table.get(streetId);
+  if (!street) return [];
+  const higherIndex = findLowerBound(street.numbers, number);
+  return [0, higherIndex - 1, higherIndex, street.numbers.length - 1]
+    .filter(index => index in street.numbers)
+    .map(index => readAddress(street, index));
 }

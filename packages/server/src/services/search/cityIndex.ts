@@ -1,10 +1,10 @@
-// Loads a city's streets and places into memory. A dataset never changes, so each is loaded once.
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+// Loads a city's streets, places and addresses into memory. A dataset never changes, so each is loaded once.
 import type { Database } from '../../db/database.ts';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
 import { listAreas } from '../areas/catalog.ts';
 import { computeBounds, type Bounds } from '../cities/bounds.ts';
 import type { ServiceContext } from '../context.ts';
+import { loadAddressTable, type AddressTable } from './addressTable.ts';
 import { LocalityIndex } from './localityIndex.ts';
 import { NameIndexBuilder, type NameIndex } from './matching/nameIndex.ts';
 import { decodeLines, type SearchEntry } from './searchEntry.ts';
@@ -16,6 +16,7 @@ export interface CityIndex {
   area: Omit<ServiceArea, 'active'>;
   lexicon: Lexicon;
   names: NameIndex;
+  addresses: AddressTable;
   shapes: SpatialIndex<SearchEntry>;
   localities: LocalityIndex;
 }
@@ -66,11 +67,15 @@ async function loadCityIndex(
     }
   }
   const names = await builder.buildIndex();
-  await yieldToEventLoop();
   return {
     area,
     lexicon,
     names,
+    addresses: await loadAddressTable(
+      db,
+      area.datasetId,
+      names.streetIds.size()
+    ),
     shapes: new SpatialIndex(entries, ({ id }) => entryBounds[id] as Bounds),
     localities: new LocalityIndex(entries, area.name),
   };

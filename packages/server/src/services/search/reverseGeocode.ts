@@ -8,7 +8,6 @@ import {
 import type { Database } from '../../db/database.ts';
 import { listAreas } from '../areas/catalog.ts';
 import type { ServiceContext } from '../context.ts';
-import { selectNearestAddress } from './addressTable.ts';
 import { loadCityIndexes, type CityIndex } from './cityIndex.ts';
 import { findMinimum } from '../collections.ts';
 import {
@@ -17,6 +16,7 @@ import {
   type FoundPlace,
 } from './describePlace.ts';
 import { findNearbyEntries } from './findNearbyEntries.ts';
+import { selectNearestAddress } from './selectNearestAddress.ts';
 import { formatStreetAddress } from './text/houseNumber.ts';
 
 const AT_PLACE_RADIUS_M = 25;

@@ -19,17 +19,16 @@ import {
   suggestCommaIntersections,
   suggestIntersections,
 } from './query/suggestIntersections.ts';
+import { suggestNearLandmark } from './query/suggestNearLandmark.ts';
 import { reverseGeocode } from './reverseGeocode.ts';
 import { parseCoordinate } from './text/parseCoordinate.ts';
 
 const MAX_NEARBY_DISTANCE_M = 100_000;
 
 /** Finds the address in "Unmapped Business, 855 Davie St". */
-async function suggestFromQualifiers(
-  search: CitySearch
-): Promise<Suggestion[]> {
+function suggestFromQualifiers(search: CitySearch): Suggestion[] {
   const query = parseQuery(search.qualifiers.join(), search.city.lexicon);
-  const suggestions = await suggestAddresses({ ...search, ...query });
+  const suggestions = suggestAddresses({ ...search, ...query });
   return suggestions.map(suggestion => ({
     ...suggestion,
     score: suggestion.score - COSTS.unusualReading,
@@ -37,21 +36,20 @@ async function suggestFromQualifiers(
   }));
 }
 
-async function searchCity(search: CitySearch): Promise<Suggestion[]> {
-  const suggestions = [
-    ...suggestEntries(search),
-    ...(await suggestAddresses(search)),
-  ];
+function searchCity(search: CitySearch): Suggestion[] {
+  const suggestions = [...suggestEntries(search), ...suggestAddresses(search)];
   if (search.allowsUnknownWord) return suggestions;
   // "oak main" is an intersection rather than Oak Pharmacy on Main Street.
   const allowsMissingConnector = suggestions.every(
     ({ isGuess, textScore }) => isGuess || textScore <= -COSTS.locationWord
   );
+  const hasOnlyGuesses = suggestions.every(({ isGuess }) => isGuess);
   return [
     ...suggestions,
+    ...(hasOnlyGuesses ? suggestNearLandmark(search) : []),
     ...suggestIntersections(search, { allowsMissingConnector }),
     ...suggestCommaIntersections(search),
-    ...(await suggestFromQualifiers(search)),
+    ...suggestFromQualifiers(search),
   ];
 }
 
@@ -78,22 +76,18 @@ function chooseOrigin(
   return isNamed && isDistant(city, position) ? city.area.center : position;
 }
 
-async function searchEachCity(searches: CitySearch[]): Promise<Suggestion[]> {
-  return (await Promise.all(searches.map(searchCity))).flat();
-}
-
 /** Ignores words only if no city matches all of them. */
-async function searchLeniently(searches: CitySearch[]): Promise<Suggestion[]> {
-  const suggestions = await searchEachCity(searches);
+function searchLeniently(searches: CitySearch[]): Suggestion[] {
+  const suggestions = searches.flatMap(searchCity);
   return suggestions.length > 0
     ? suggestions
-    : searchEachCity(
-        searches.map(search => ({ ...search, allowsUnknownWord: true }))
+    : searches.flatMap(search =>
+        searchCity({ ...search, allowsUnknownWord: true })
       );
 }
 
 /** A match in a distant city is a guess if a nearby city has one too. */
-async function searchCities(searches: CitySearch[]): Promise<Suggestion[]> {
+function searchCities(searches: CitySearch[]): Suggestion[] {
   const distantSearches = searches.filter(({ city, origin }) =>
     isDistant(city, origin)
   );
@@ -101,8 +95,8 @@ async function searchCities(searches: CitySearch[]): Promise<Suggestion[]> {
     search => !distantSearches.includes(search)
   );
   if (nearbySearches.length === 0) return searchLeniently(distantSearches);
-  const nearby = await searchLeniently(nearbySearches);
-  const distant = await searchEachCity(distantSearches);
+  const nearby = searchLeniently(nearbySearches);
+  const distant = distantSearches.flatMap(searchCity);
   if (nearby.length === 0) return distant;
   return [
     ...nearby,
@@ -119,10 +113,9 @@ export async function searchPlaces(
   if (coordinate) return [await reverseGeocode(context, coordinate)];
 
   const cities = await loadActiveCityIndexes(context);
-  const suggestions = await searchCities(
+  const suggestions = searchCities(
     cities.map(city => ({
       ...parseQuery(text, city.lexicon),
-      db: context.db,
       city,
       origin: chooseOrigin(city, text, position),
       allowsUnknownWord: false,

@@ -31,9 +31,8 @@ export const COSTS = {
 
   wordGap: 0.02,
   wordInversion: 0.12,
-  alternativeName: 0.08,
-  /** Higher, or every acronym would win on its first letter. */
-  unfinishedAlternativeName: 0.4,
+  /** High, or every acronym would win on its first letter. */
+  alternativeName: 0.4,
 
   // Addresses and intersections.
   otherNumberSuffix: 0.1,
@@ -43,10 +42,13 @@ export const COSTS = {
   missingConnector: 0.15,
 
   perDistanceDoubling: 0.09,
+  perKmFromLandmark: 0.5,
 
   // These order the results, but do not select them.
   unfinishedWord: 0.25,
   unfinishedName: 0.12,
+  /** Cancels most of `alternativeName` once the last word is whole. */
+  wholeAlternativeName: -0.32,
 };
 
 export const IMPORTANCE_WEIGHT = 0.6;

@@ -1,53 +1,55 @@
-// Finds the entries whose names match a list of tokens.
-import { computeDistanceM } from '@evenfare/shared/geo/distance';
-import type { SearchEntry } from '../searchEntry.ts';
-import { compareName } from './compareName.ts';
+// Finds the entries whose names best match a list of tokens, however they are spaced.
+import { deduplicateBy } from '../../collections.ts';
 import { COSTS } from './costs.ts';
-import { findCandidates, type SearchScope } from './findCandidates.ts';
 import type { NameIndex } from './nameIndex.ts';
-import { computeProminence, type Relevance } from './ranking.ts';
+import { selectBest } from './ranking.ts';
+import {
+  scoreCandidates,
+  type EntryMatch,
+  type SearchScope,
+} from './scoreCandidates.ts';
 import { createTerm, listRespacings, type Token } from './terms.ts';
 
-export interface EntryMatch extends Relevance {
-  entry: SearchEntry;
-  /** `score` without the prominence of the entry. */
-  textScore: number;
+const MIN_CERTAIN_CONTINUATION_LENGTH = 3;
+
+/** "eastl" is Eastlake before it is East Lynn Street. */
+function isShortContinuation({ role, text, mayBeUnfinished }: Token): boolean {
+  return (
+    role === 'continuation' &&
+    mayBeUnfinished &&
+    !/\d/.test(text) &&
+    text.length < MIN_CERTAIN_CONTINUATION_LENGTH
+  );
 }
 
-/** Returns the best match of each entry, in no particular order. */
+function matchSpacing(
+  index: NameIndex,
+  tokens: Token[],
+  scope: SearchScope
+): EntryMatch[] {
+  const terms = tokens.map(token => createTerm(index.vocabulary, token));
+  return selectBest(scoreCandidates(index, terms, scope), scope.matchCount);
+}
+
 export function matchEntries(
   index: NameIndex,
   tokens: Token[],
   scope: SearchScope
 ): EntryMatch[] {
-  const matchesByEntry = new Map<SearchEntry, EntryMatch>();
-  for (const spacing of [tokens, ...listRespacings(index.vocabulary, tokens)]) {
-    const spacingCost = spacing === tokens ? 0 : COSTS.respacing;
-    const terms = spacing.map(token => createTerm(index.vocabulary, token));
-    for (const candidate of findCandidates(index, terms, scope)) {
-      const { entry, names } = candidate;
-      for (const name of names) {
-        const relevance = compareName(terms, name, candidate);
-        if (!relevance) continue;
-        const { completionCost, isGuess } = relevance;
-        const textScore = relevance.score - spacingCost;
-        const score =
-          textScore +
-          computeProminence(
-            entry.importance,
-            computeDistanceM(scope.origin, entry)
-          );
-        if (score > (matchesByEntry.get(entry)?.score ?? -Infinity)) {
-          matchesByEntry.set(entry, {
-            entry,
-            score,
-            textScore,
-            completionCost,
-            isGuess,
-          });
-        }
-      }
-    }
-  }
-  return [...matchesByEntry.values()];
+  const matches = matchSpacing(index, tokens, scope);
+  const respacedMatches = listRespacings(index.vocabulary, tokens).flatMap(
+    spacing =>
+      matchSpacing(index, spacing, scope).map(match => ({
+        ...match,
+        score: match.score - COSTS.respacing,
+        textScore: match.textScore - COSTS.respacing,
+        isGuess: match.isGuess || spacing.some(isShortContinuation),
+      }))
+  );
+  if (respacedMatches.length === 0) return matches;
+  const bestOfEachEntry = deduplicateBy(
+    [...matches, ...respacedMatches].sort((a, b) => b.score - a.score),
+    match => match.entry
+  );
+  return selectBest(bestOfEachEntry, scope.matchCount);
 }

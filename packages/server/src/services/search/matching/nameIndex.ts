@@ -1,8 +1,10 @@
 // The in-memory inverted index over the names of a city's streets and places.
+import { TypedFastBitSet } from 'typedfastbitset';
 import type { Category } from '../categories.ts';
 import type { SearchEntry } from '../searchEntry.ts';
 import type { Lexicon } from '../text/lexicon.ts';
 import { COSTS } from './costs.ts';
+import { createEntrySetCache, type EntrySetCache } from './entrySetCache.ts';
 import { ProminenceTable } from './prominenceTable.ts';
 import { listSpellings, sortSpellings } from './spellings.ts';
 import { Vocabulary, type Spelling, type Word } from './vocabulary.ts';
@@ -18,9 +20,10 @@ export interface IndexedEntry {
 export interface NameIndex {
   /** Indexed by entry id. */
   entries: IndexedEntry[];
-  /** The streets have the ids below this. */
-  streetCount: number;
+  streetIds: TypedFastBitSet;
   vocabulary: Vocabulary;
+  namedEntrySets: EntrySetCache;
+  namedOrLocatedEntrySets: EntrySetCache;
   prominence: ProminenceTable;
 }
 
@@ -61,12 +64,17 @@ export class NameIndexBuilder {
   }
 
   async buildIndex(): Promise<NameIndex> {
+    const entries = this.entries.map(({ entry }) => entry);
+    const streets = entries.filter(({ category }) => category === 'street');
     return {
       entries: this.entries,
-      streetCount: this.entries.filter(
-        ({ entry }) => entry.category === 'street'
-      ).length,
-      prominence: new ProminenceTable(this.entries.map(({ entry }) => entry)),
+      streetIds: new TypedFastBitSet(streets.map(({ id }) => id)),
+      namedEntrySets: createEntrySetCache(entries.length, ['namedEntryIds']),
+      namedOrLocatedEntrySets: createEntrySetCache(entries.length, [
+        'namedEntryIds',
+        'locatedEntryIds',
+      ]),
+      prominence: new ProminenceTable(entries),
       vocabulary: new Vocabulary(await sortSpellings(this.spellings)),
     };
   }

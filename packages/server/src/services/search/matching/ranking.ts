@@ -13,18 +13,35 @@ export interface Relevance {
 const RESERVED_WHOLE_MATCH_COUNT = 3;
 const MAX_GUESS_SCORE_GAP = 0.45;
 
+/** How many times farther than an unimportant place one can be, and still rank as high. */
+export function computeImportanceFactor(importance: number): number {
+  return 2 ** ((IMPORTANCE_WEIGHT * importance) / COSTS.perDistanceDoubling);
+}
+
+/** Falls as prominence rises, and is cheaper to compute. */
+export function computeWeightedDistance(
+  importanceFactor: number,
+  distanceM: number
+): number {
+  return (1 + distanceM / 1000) / importanceFactor;
+}
+
 /** The part of a score that does not depend on the query text. */
 export function computeProminence(
   importance: number,
   distanceM: number
 ): number {
-  return (
-    IMPORTANCE_WEIGHT * importance -
-    COSTS.perDistanceDoubling * Math.log2(1 + distanceM / 1000)
+  const weightedDistance = computeWeightedDistance(
+    computeImportanceFactor(importance),
+    distanceM
   );
+  return -COSTS.perDistanceDoubling * Math.log2(weightedDistance);
 }
 
-function computeDisplayScore({ score, completionCost }: Relevance): number {
+export function computeDisplayScore({
+  score,
+  completionCost,
+}: Relevance): number {
   return score - completionCost;
 }
 

@@ -5,16 +5,24 @@ import type { Lexicon } from '../text/lexicon.ts';
 import { COSTS } from './costs.ts';
 import type { Spelling, Word } from './vocabulary.ts';
 
+const DOUBLE_LETTER = /(\p{L})\1/gu;
+
 function compareTexts(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
 export function listSpellings(lexicon: Lexicon, word: Word): Spelling[] {
-  return lexicon.listSpellings(word.text).map(text => ({
+  const spellings = lexicon.listSpellings(word.text).map(text => ({
     text,
     word,
     cost: word.text.startsWith(text) ? 0 : COSTS.synonym,
   }));
+  // Writing all double letters single is one mistake: "tenese".
+  const undoubledText = word.text.replace(DOUBLE_LETTER, '$1');
+  if (word.text.length - undoubledText.length > 1) {
+    spellings.push({ text: undoubledText, word, cost: COSTS.firstTypo });
+  }
+  return spellings;
 }
 
 /** Sorts by text, one initial at a time, so that other requests are served in between. */

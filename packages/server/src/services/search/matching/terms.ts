@@ -35,17 +35,14 @@ const MAX_RESPACING_COUNT = 8;
 
 function computeSkipCost(
   { role, mayBeUnfinished }: Token,
-  { wholeWords, prefixedWords }: WordLookup
+  { wholeWords, beginsOptionalWord }: WordLookup
 ): number {
   if (role === 'continuation') return Infinity;
   const isFiller = wholeWords.some(word => word.isFiller);
   if (role === 'optional') return isFiller ? 0 : COSTS.unknownOptionalWord;
   if (wholeWords.some(word => word.isStopWord)) return COSTS.extraStopWord;
   if (isFiller) return COSTS.fillerWord;
-  if (
-    mayBeUnfinished &&
-    prefixedWords.some(word => word.isFiller || word.isStopWord)
-  ) {
+  if (mayBeUnfinished && beginsOptionalWord) {
     return COSTS.unfinishedFillerWord;
   }
   return role === 'ignored' ? COSTS.unknownWord : Infinity;

@@ -1,19 +1,17 @@
 // One query against one city, and the kind of result that each way of reading it yields.
 import type { Coordinate } from '@evenfare/shared/contract/places';
-import type { Database } from '../../../db/database.ts';
 import type { CityIndex } from '../cityIndex.ts';
 import { deduplicateBy } from '../../collections.ts';
 import type { FoundPlace } from '../describePlace.ts';
-import type { SearchScope } from '../matching/findCandidates.ts';
-import { matchEntries, type EntryMatch } from '../matching/matchEntries.ts';
+import { matchEntries } from '../matching/matchEntries.ts';
 import type { Relevance } from '../matching/ranking.ts';
+import type { EntryMatch, SearchScope } from '../matching/scoreCandidates.ts';
 import type { Token } from '../matching/terms.ts';
 import { tokenizePhrase, type ParsedQuery } from './parseQuery.ts';
 
 export const RESULT_COUNT = 7;
 
 export interface CitySearch extends ParsedQuery {
-  db: Database;
   city: CityIndex;
   /** Nearness is measured from here. */
   origin: Coordinate;
@@ -56,7 +54,7 @@ function ignoreRemark({ lexicon }: CityIndex, tokens: Token[]): Token[][] {
   ];
 }
 
-/** Matches `tokens`, followed by the qualifiers of the query. */
+/** Returns the best matches of `tokens`, followed by the qualifiers of the query. */
 export function matchPhrase(
   search: CitySearch,
   tokens: Token[],

@@ -1,8 +1,7 @@
 // Reads the query as a house number on a street.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
-import { selectAddressesByNumber } from '../addressTable.ts';
-import { groupBy } from '../../collections.ts';
+import { findAddresses, listSurroundingAddresses } from '../addressTable.ts';
 import { COSTS } from '../matching/costs.ts';
 import { computeProminence, selectBest } from '../matching/ranking.ts';
 import type { SearchAddress } from '../searchEntry.ts';
@@ -31,12 +30,9 @@ const MAX_OTHER_SUFFIX_COUNT = 3;
 const ESTIMATE_NOTE = 'Approximate location';
 
 function matchMappedAddresses(
-  streetAddresses: SearchAddress[],
+  sameNumber: SearchAddress[],
   { houseNumber, mustBeMapped }: AddressReading
 ): AddressMatch[] {
-  const sameNumber = streetAddresses.filter(
-    ({ number }) => number === houseNumber.number
-  );
   const exact = sameNumber.find(({ suffix }) => suffix === houseNumber.suffix);
   if (exact) return [{ houseNumber, point: exact, cost: 0 }];
   if (mustBeMapped) return [];
@@ -54,43 +50,40 @@ function matchMappedAddresses(
     : sameNumber.slice(0, 1).map(point => ({ houseNumber, point, cost }));
 }
 
-async function suggestForReading(
+function suggestForReading(
   search: CitySearch,
   reading: AddressReading
-): Promise<Suggestion[]> {
-  const { db, city, origin } = search;
+): Suggestion[] {
+  const { city, origin } = search;
   const { houseNumber, streetTokens, mustBeMapped } = reading;
-  const streetMatches = selectBest(
-    matchPhrase(search, streetTokens, { isStreetsOnly: true }),
-    CANDIDATE_STREET_COUNT
-  );
-  if (streetMatches.length === 0) return [];
-
-  const estimatedStreetIds = mustBeMapped
-    ? []
-    : selectBest(streetMatches, RESULT_COUNT).map(({ entry }) => entry.id);
-  const addresses = await selectAddressesByNumber(db, {
-    datasetId: city.area.datasetId,
-    number: houseNumber.number,
-    streetIds: streetMatches.map(({ entry }) => entry.id),
-    estimatedStreetIds,
+  const { number } = houseNumber;
+  const streetMatches = matchPhrase(search, streetTokens, {
+    entryIds: city.names.streetIds,
+    matchCount: CANDIDATE_STREET_COUNT,
   });
-  const addressesByStreetId = groupBy(addresses, address => address.streetId);
+  const estimatedStreets = mustBeMapped
+    ? []
+    : selectBest(streetMatches, RESULT_COUNT).map(({ entry }) => entry);
 
   return streetMatches.flatMap(
     ({ entry: street, textScore, isGuess, completionCost }) => {
-      const streetAddresses = addressesByStreetId.get(street.id) ?? [];
-      const mappedMatches = matchMappedAddresses(streetAddresses, reading);
+      const matches = matchMappedAddresses(
+        findAddresses(city.addresses, street.id, number),
+        reading
+      );
       const isEstimate =
-        mappedMatches.length === 0 && estimatedStreetIds.includes(street.id);
-      const matches = isEstimate
-        ? [
-            {
-              houseNumber,
-              ...estimateAddress(street, streetAddresses, houseNumber.number),
-            },
-          ]
-        : mappedMatches;
+        matches.length === 0 && estimatedStreets.includes(street);
+      if (isEstimate) {
+        const knownAddresses = listSurroundingAddresses(
+          city.addresses,
+          street.id,
+          number
+        );
+        matches.push({
+          houseNumber,
+          ...estimateAddress(street, knownAddresses, number),
+        });
+      }
 
       return matches.map(match => ({
         score:
@@ -120,13 +113,8 @@ async function suggestForReading(
   );
 }
 
-export async function suggestAddresses(
-  search: CitySearch
-): Promise<Suggestion[]> {
-  const suggestions = await Promise.all(
-    listAddressReadings(search).map(reading =>
-      suggestForReading(search, reading)
-    )
+export function suggestAddresses(search: CitySearch): Suggestion[] {
+  return listAddressReadings(search).flatMap(reading =>
+    suggestForReading(search, reading)
   );
-  return suggestions.flat();
 }

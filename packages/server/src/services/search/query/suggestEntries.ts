@@ -1,6 +1,5 @@
 // Reads the query as the name of a street or a place.
 import { convertEntryToPlace } from '../describePlace.ts';
-import { selectBest } from '../matching/ranking.ts';
 import {
   matchPhrase,
   RESULT_COUNT,
@@ -12,8 +11,8 @@ import { tokenizePhrase } from './parseQuery.ts';
 export function suggestEntries(search: CitySearch): Suggestion[] {
   const { city, subject } = search;
   const tokens = tokenizePhrase(city.lexicon, subject, 'required');
-  const matches = matchPhrase(search, tokens, { isStreetsOnly: false });
-  return selectBest(matches, RESULT_COUNT).map(({ entry, ...relevance }) => ({
+  const matches = matchPhrase(search, tokens, { matchCount: RESULT_COUNT });
+  return matches.map(({ entry, ...relevance }) => ({
     ...relevance,
     place: convertEntryToPlace(city, entry),
   }));

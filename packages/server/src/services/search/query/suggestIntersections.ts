@@ -1,5 +1,6 @@
 // Reads the query as two streets that meet.
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import { TypedFastBitSet } from 'typedfastbitset';
 import { COSTS } from '../matching/costs.ts';
 import { matchEntries } from '../matching/matchEntries.ts';
 import { computeProminence, selectBest } from '../matching/ranking.ts';
@@ -27,18 +28,19 @@ function suggestForStreets(
   { firstTokens, secondTokens, cost }: StreetPair
 ): Suggestion[] {
   const { city, origin } = search;
-  const firstMatches = selectBest(
-    matchEntries(city.names, firstTokens, { origin, isStreetsOnly: true }),
-    FIRST_STREET_COUNT
-  );
-  const entryIds = new Set(
+  const firstMatches = matchEntries(city.names, firstTokens, {
+    origin,
+    entryIds: city.names.streetIds,
+    matchCount: FIRST_STREET_COUNT,
+  });
+  const entryIds = new TypedFastBitSet(
     firstMatches.flatMap(({ entry }) =>
       entry.crossings.map(({ streetId }) => streetId)
     )
   );
-  if (entryIds.size === 0) return [];
+  if (entryIds.isEmpty()) return [];
   const secondMatchesById = new Map(
-    matchPhrase(search, secondTokens, { isStreetsOnly: true, entryIds }).map(
+    matchPhrase(search, secondTokens, { entryIds, matchCount: Infinity }).map(
       match => [match.entry.id, match]
     )
   );
@@ -68,9 +70,14 @@ function suggestForStreets(
   );
 }
 
+/** False for "n", which is also a direction. */
+function isOnlyConnector(lexicon: Lexicon, { text }: Token): boolean {
+  return lexicon.connectors.has(text) && !lexicon.genericWords.has(text);
+}
+
 /** Removes the first two words of "the corner of Oak and Main". */
 function removeIntroduction(lexicon: Lexicon, tokens: Token[]): Token[] {
-  const isConnector = ({ text }: Token) => lexicon.connectors.has(text);
+  const isConnector = (token: Token) => isOnlyConnector(lexicon, token);
   const nameIndex = tokens.findIndex(
     token => !isConnector(token) && !lexicon.stopWords.has(token.text)
   );
@@ -119,11 +126,13 @@ export function suggestIntersections(
     tokenizePhrase(lexicon, search.subject, 'required')
   );
   if (tokens.length > MAX_TOKEN_COUNT) return [];
-  const connectedPairs = splitAtConnectors(lexicon, tokens);
-  const pairs =
-    connectedPairs.length === 0 && allowsMissingConnector
-      ? splitAtEveryWord(lexicon, tokens)
-      : connectedPairs;
+  const pairs = splitAtConnectors(lexicon, tokens);
+  if (
+    allowsMissingConnector &&
+    !tokens.some(token => isOnlyConnector(lexicon, token))
+  ) {
+    pairs.push(...splitAtEveryWord(lexicon, tokens));
+  }
   return selectBest(
     pairs.flatMap(pair => suggestForStreets(search, pair)),
     RESULT_COUNT

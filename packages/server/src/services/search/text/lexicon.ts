@@ -29,6 +29,7 @@ export class Lexicon {
   readonly genericWords: Set<string>;
   readonly stopWords: Set<string>;
   readonly connectors: Set<string>;
+  readonly proximityWords: Set<string>;
   readonly unitWords: Set<string>;
 
   private readonly tables: LanguageTable[];
@@ -45,6 +46,7 @@ export class Lexicon {
     this.genericWords = new Set(this.listGroups('genericWords').flat());
     this.stopWords = new Set(['&', ...this.listGroups('stopWords').flat()]);
     this.connectors = new Set(['&', ...this.listGroups('connectors').flat()]);
+    this.proximityWords = new Set(this.listGroups('proximityWords').flat());
     this.unitWords = new Set(this.listGroups('unitWords').flat());
     this.categoryWords = new Set(
       [ENGLISH, ...this.tables].flatMap(table =>

@@ -20,7 +20,8 @@ export const ENGLISH: LanguageTable = {
     international/intl national/natl university/univ/uni building/bldg heights/hts gardens/gdns
     grove/gr point/pt park/pk bridge/br market/mkt mountain/mtn company/co department/dept`,
   stopWords: 'the a an of and & at in on by for to near no',
-  connectors: 'and at x corner cnr intersection',
+  connectors: 'and n at x corner cnr intersection',
+  proximityWords: 'near by beside opposite next close across outside',
   unitWords: 'apartment apt unit suite ste flat floor fl room rm',
   numberWords: `first/one second/two third/three fourth/four fifth/five sixth/six seventh/seven
     eighth/eight ninth/nine tenth/ten eleventh/eleven twelfth/twelve thirteenth fourteenth

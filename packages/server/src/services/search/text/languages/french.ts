@@ -9,6 +9,7 @@ export const FRENCH: LanguageTable = {
     'et/& porte/pte centre/ctre université/univ grand/gd grande/gde rond/rd point/pt',
   stopWords: 'le la les l de du des d à au aux en sur et & no',
   connectors: 'et angle coin',
+  proximityWords: 'pres proche face cote',
   unitWords: 'appartement appt app apt étage bâtiment bât escalier bureau',
   numberWords: `premier/première deuxième/deux troisième/trois quatrième/quatre cinquième/cinq
     sixième/six septième/sept huitième/huit neuvième/neuf dixième/dix onzième/onze douzième/douze

@@ -8,6 +8,7 @@ export const GERMAN: LanguageTable = {
   stopWords:
     'der die das dem den des am an im in auf zum zur zu bei beim von vom und & nr',
   connectors: 'und ecke',
+  proximityWords: 'nahe bei beim neben gegenuber',
   unitWords: 'wohnung whg etage stock og top tür stiege',
   numberWords:
     'erste/eins zweite/zwei dritte/drei vierte/vier fünfte/fünf sechste/sechs siebte/sieben achte/acht neunte/neun zehnte/zehn',

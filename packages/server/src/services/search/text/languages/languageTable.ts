@@ -13,6 +13,8 @@ export interface LanguageTable {
   stopWords: string;
   /** Words between the two streets of an intersection. */
   connectors: string;
+  /** They join a place to a landmark: "cafe near the museum". */
+  proximityWords: string;
   /** Words that introduce an apartment, suite or floor. */
   unitWords: string;
   /** The groups for 1, 2, 3 and so on, in order. */

@@ -10,6 +10,7 @@ export const SPANISH: LanguageTable = {
     'y/& nuestra/ntra señora/sra francisco/fco estación/est universidad/univ',
   stopWords: 'el la los las de del al a en y & con no n num número',
   connectors: 'y con esquina esq cruce',
+  proximityWords: 'cerca junto frente',
   unitWords:
     'piso puerta pta apartamento apto departamento depto dpto interior int oficina',
   numberWords: `primera/primero/uno segunda/segundo/dos tercera/tercero/tres cuarta/cuarto/cuatro

@@ -1,7 +1,7 @@
-// Scores the text of a query against one name of an entry.
+// Scores the text of a query against the names of an entry.
 import { COSTS, MIN_GUESS_COST } from './costs.ts';
 import type { IndexedEntry } from './nameIndex.ts';
-import type { Relevance } from './ranking.ts';
+import { computeDisplayScore, type Relevance } from './ranking.ts';
 import type { Term } from './terms.ts';
 import type { Word } from './vocabulary.ts';
 
@@ -161,7 +161,7 @@ function computeOmissionCost(
   return isWithinName ? wordsCost + COSTS.onlyGenericWords : Infinity;
 }
 
-export function compareName(
+function compareName(
   terms: Term[],
   name: Word[],
   entry: IndexedEntry
@@ -172,24 +172,42 @@ export function compareName(
   if (omissionCost === Infinity) return null;
 
   const isUnfinished = assignments.some(assignment => assignment.isUnfinished);
-  const alternativeCost = isUnfinished
-    ? COSTS.unfinishedAlternativeName
-    : COSTS.alternativeName;
-  const nameCost =
-    omissionCost + (name === entry.names[0] ? 0 : alternativeCost);
+  const isAlternative = name !== entry.names[0];
+  const nameCost = omissionCost + (isAlternative ? COSTS.alternativeName : 0);
+  const wholeWordsCost = isAlternative ? COSTS.wholeAlternativeName : 0;
   // "oak" alone means Oak Street, but "oak park" means the park before Oak Park Road.
   const minUnfinishedCost =
-    entry.entry.category === 'street' && terms.length > 1
+    terms.length > 1 && entry.entry.category === 'street'
       ? COSTS.missingCommonWord
       : COSTS.missingWord;
   return {
     score: -assignments.reduce((sum, { cost }) => sum + cost, nameCost),
     completionCost:
-      (isUnfinished ? COSTS.unfinishedWord : 0) +
+      (isUnfinished ? COSTS.unfinishedWord : wholeWordsCost) +
       (omissionCost >= minUnfinishedCost ? COSTS.unfinishedName : 0),
     isGuess: assignments.some(
       ({ cost, isSkippedLastWord }) =>
         cost >= MIN_GUESS_COST || isSkippedLastWord
     ),
   };
+}
+
+/** Returns the best scores among the names of `entry`, or null if none matches. */
+export function compareNames(
+  terms: Term[],
+  entry: IndexedEntry
+): Relevance | null {
+  let best: Relevance | null = null;
+  let bestDisplayScore = -Infinity;
+  for (const name of entry.names) {
+    const relevance = compareName(terms, name, entry);
+    if (!relevance) continue;
+    if (!best || relevance.score > best.score) best = relevance;
+    bestDisplayScore = Math.max(
+      bestDisplayScore,
+      computeDisplayScore(relevance)
+    );
+  }
+  if (best) best.completionCost = best.score - bestDisplayScore;
+  return best;
 }
