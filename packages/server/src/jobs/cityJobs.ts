@@ -1,10 +1,10 @@
 import { deleteExpiredDatasets } from '../services/cities/deleteDatasets.ts';
-import { loadActiveCityIndexes } from '../services/search/cityIndex.ts';
+import { listActiveCityIndexes } from '../services/search/cityIndexCache.ts';
 import { deleteExpiredVehicleReports } from '../services/vehicles/vehicleReports.ts';
 import type { Job } from './job.ts';
 
 export const cityJobs: Job[] = [
-  { name: 'load-search-indexes', intervalMs: 5000, run: loadActiveCityIndexes },
+  { name: 'load-search-indexes', intervalMs: 5000, run: listActiveCityIndexes },
   {
     name: 'delete-expired-datasets',
     intervalMs: 60_000,

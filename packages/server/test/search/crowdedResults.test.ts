@@ -25,10 +25,10 @@ const town = await importSearchTown(server.context, {
     'Far Road': [
       { name: 'Canal House', shop: 'books' },
       { name: 'Eastlake Tavern', amenity: 'pub' },
-      { name: 'The Nordic Shop', shop: 'books' },
+      { name: 'Nordic Books', shop: 'books' },
     ],
     ...Object.fromEntries(
-      listCompetitors(150, number => [`North Row ${number}`, []])
+      listCompetitors(400, number => [`North Row ${number}`, []])
     ),
     'North Northlake Place': [],
   },
@@ -38,7 +38,7 @@ const { listDroppingPrefixes } = await createPlacesClient(server);
 test.each([
   ['a word that also splits in two', 'eastlake', 'Eastlake Tavern'],
   ['a word that completes alternative names', 'canal', 'Canal House'],
-  ['a word that begins with a stop word', 'a nordic', 'The Nordic Shop'],
+  ['a word that begins with a stop word', 'the nordic', 'Nordic Books'],
   [
     'a word that begins with a direction',
     'north northlake',

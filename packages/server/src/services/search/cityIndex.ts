@@ -1,9 +1,7 @@
-// Loads a city's streets, places and addresses into memory. A dataset never changes, so each is loaded once.
+// Loads a city's streets, places and addresses into memory.
 import type { Database } from '../../db/database.ts';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
-import { listAreas } from '../areas/catalog.ts';
 import { computeBounds, type Bounds } from '../cities/bounds.ts';
-import type { ServiceContext } from '../context.ts';
 import { loadAddressTable, type AddressTable } from './addressTable.ts';
 import { LocalityIndex } from './localityIndex.ts';
 import { NameIndexBuilder, type NameIndex } from './matching/nameIndex.ts';
@@ -24,11 +22,6 @@ export interface CityIndex {
 /** Other requests are served between pages. */
 const PAGE_SIZE = 1000;
 
-const indexCachesByDatabase = new WeakMap<
-  Database,
-  Map<string, Promise<CityIndex>>
->();
-
 async function* readEntryPages(db: Database, datasetId: string) {
   for (let firstId = 0; ; firstId += PAGE_SIZE) {
     const page = await db.selectRows<SearchEntry>(
@@ -44,7 +37,7 @@ async function* readEntryPages(db: Database, datasetId: string) {
   }
 }
 
-async function loadCityIndex(
+export async function loadCityIndex(
   db: Database,
   area: ServiceArea
 ): Promise<CityIndex> {
@@ -79,39 +72,4 @@ async function loadCityIndex(
     shapes: new SpatialIndex(entries, ({ id }) => entryBounds[id] as Bounds),
     localities: new LocalityIndex(entries, area.name),
   };
-}
-
-/** Returns the indexes of the areas that satisfy `predicate`, and frees replaced ones. */
-export async function loadCityIndexes(
-  context: ServiceContext,
-  predicate: (area: ServiceArea) => boolean
-): Promise<CityIndex[]> {
-  const { db } = context;
-  const areas = await listAreas(context);
-  const cache =
-    indexCachesByDatabase.get(db) ?? new Map<string, Promise<CityIndex>>();
-  indexCachesByDatabase.set(db, cache);
-  for (const datasetId of cache.keys()) {
-    if (!areas.some(area => area.datasetId === datasetId))
-      cache.delete(datasetId);
-  }
-
-  return Promise.all(
-    areas.filter(predicate).map(area => {
-      const index =
-        cache.get(area.datasetId) ??
-        loadCityIndex(db, area).catch((error: unknown) => {
-          cache.delete(area.datasetId);
-          throw error;
-        });
-      cache.set(area.datasetId, index);
-      return index;
-    })
-  );
-}
-
-export function loadActiveCityIndexes(
-  context: ServiceContext
-): Promise<CityIndex[]> {
-  return loadCityIndexes(context, area => area.active);
 }

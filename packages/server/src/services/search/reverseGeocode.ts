@@ -7,9 +7,10 @@ import {
 } from '@evenfare/shared/rules/coverage';
 import type { Database } from '../../db/database.ts';
 import { listAreas } from '../areas/catalog.ts';
-import type { ServiceContext } from '../context.ts';
-import { loadCityIndexes, type CityIndex } from './cityIndex.ts';
 import { findMinimum } from '../collections.ts';
+import type { ServiceContext } from '../context.ts';
+import type { CityIndex } from './cityIndex.ts';
+import { getCityIndex } from './cityIndexCache.ts';
 import {
   convertEntryToPlace,
   describePlace,
@@ -98,16 +99,13 @@ export async function reverseGeocode(
     findMinimum(areas, ({ polygon, center }) =>
       isInsidePolygon(polygon, point) ? 0 : computeDistanceM(point, center)
     );
-  const [city] = await loadCityIndexes(
-    context,
-    area => area.id === nearestArea?.id
-  );
 
   const pin = {
     kind: 'poi',
     label: `Pinned location (${point.lat.toFixed(4)}, ${point.lon.toFixed(4)})`,
   } as const;
-  if (!city) return { ...pin, ...point, detail: null };
+  if (!nearestArea) return { ...pin, ...point, detail: null };
+  const city = await getCityIndex(context.db, nearestArea);
   const place = (await findPlace(context.db, city, point)) ?? {
     ...pin,
     note: null,

@@ -1,9 +1,10 @@
 // Searches every active city for addresses, streets, intersections and named places.
 import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
-import type { ServiceContext } from '../context.ts';
-import { loadActiveCityIndexes, type CityIndex } from './cityIndex.ts';
 import { deduplicateBy } from '../collections.ts';
+import type { ServiceContext } from '../context.ts';
+import type { CityIndex } from './cityIndex.ts';
+import { listActiveCityIndexes } from './cityIndexCache.ts';
 import { describeDistinctPlaces } from './describePlace.ts';
 import { COSTS } from './matching/costs.ts';
 import { removeWeakGuesses, selectBest } from './matching/ranking.ts';
@@ -104,15 +105,11 @@ function searchCities(searches: CitySearch[]): Suggestion[] {
   ];
 }
 
-export async function searchPlaces(
-  context: ServiceContext,
+export function searchIndexes(
+  cities: CityIndex[],
   text: string,
   position: Coordinate | null
-): Promise<PlaceResult[]> {
-  const coordinate = parseCoordinate(text);
-  if (coordinate) return [await reverseGeocode(context, coordinate)];
-
-  const cities = await loadActiveCityIndexes(context);
+): PlaceResult[] {
   const suggestions = searchCities(
     cities.map(city => ({
       ...parseQuery(text, city.lexicon),
@@ -129,4 +126,14 @@ export async function searchPlaces(
     selectBest(distinctSuggestions, RESULT_COUNT)
   );
   return describeDistinctPlaces(bestSuggestions.map(({ place }) => place));
+}
+
+export async function searchPlaces(
+  context: ServiceContext,
+  text: string,
+  position: Coordinate | null
+): Promise<PlaceResult[]> {
+  const coordinate = parseCoordinate(text);
+  if (coordinate) return [await reverseGeocode(context, coordinate)];
+  return searchIndexes(await listActiveCityIndexes(context), text, position);
 }
