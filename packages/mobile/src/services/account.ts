@@ -9,7 +9,7 @@ import { combineCleanups } from '../helpers/combineCleanups.ts';
 import { setCurrentUser } from '../stores/sessionStore.ts';
 import { callApi } from './api/callApi.ts';
 import { queryClient } from './queryClient.ts';
-import { addFrameListener } from './riderSocket.ts';
+import { addFrameListener, addResyncListener } from './riderSocket.ts';
 
 const PROFILE_QUERY_KEY = ['profile'];
 
@@ -44,7 +44,7 @@ export async function changeContact(body: ChallengeResponse): Promise<void> {
 export function startProfileSync(): () => void {
   void refreshCurrentUser();
   return combineCleanups(
-    addFrameListener('ready', () => void refreshCurrentUser()),
+    addResyncListener(() => void refreshCurrentUser()),
     addFrameListener('account', ({ user }) => applyProfile(user))
   );
 }

@@ -9,12 +9,10 @@ import {
 import { queryClient } from './queryClient.ts';
 import {
   addFrameListener,
-  isSocketConnected,
+  addResyncListener,
   subscribeToRide,
 } from './riderSocket.ts';
 import { openRidesQuery } from './rides.ts';
-
-const FALLBACK_POLL_INTERVAL_MS = 10_000;
 
 /** Also finds rides that were booked on another device. */
 function reloadOpenRides() {
@@ -41,19 +39,10 @@ export function startRideSync(): () => void {
     }
   }
 
-  // Some networks pass HTTP but block WebSockets.
-  function pollWithoutSocket() {
-    if (unsubscribersByRideId.size > 0 && !isSocketConnected()) {
-      reloadOpenRides();
-    }
-  }
-
   updateSubscriptions();
-  const pollTimer = setInterval(pollWithoutSocket, FALLBACK_POLL_INTERVAL_MS);
   return combineCleanups(
-    () => clearInterval(pollTimer),
     useRideStore.subscribe(updateSubscriptions),
-    addFrameListener('ready', reloadOpenRides),
+    addResyncListener(reloadOpenRides),
     addFrameListener('notice', ({ notice: { rideId } }) => {
       if (rideId && !useRideStore.getState().ridesById[rideId]) {
         reloadOpenRides();

@@ -11,19 +11,17 @@ import {
   reportConnectionFailure,
 } from '../stores/connectivityStore.ts';
 import { expireSession } from '../stores/sessionStore.ts';
-import { addForegroundListener } from './appState.ts';
+import { addForegroundListener, isAppInBackground } from './appState.ts';
 
 type FrameOfType<Type> = Extract<RiderFrame, { type: Type }>;
+
+const FALLBACK_POLL_INTERVAL_MS = 10_000;
 
 const frameListeners = new Set<(frame: RiderFrame) => void>();
 const subscriberCountsByRideId = new Map<string, number>();
 
 /** Set only between the `ready` frame and the end of that connection. */
 let authenticatedSocket: ReconnectingSocket | null = null;
-
-export function isSocketConnected(): boolean {
-  return authenticatedSocket !== null;
-}
 
 /** A `ready` frame marks every new connection. Returns the remove function. */
 export function addFrameListener<Type extends RiderFrame['type']>(
@@ -35,6 +33,20 @@ export function addFrameListener<Type extends RiderFrame['type']>(
   }
   frameListeners.add(handleFrame);
   return () => frameListeners.delete(handleFrame);
+}
+
+/**
+ * Calls `listener` whenever frames may have been missed: on each new connection,
+ * and at intervals without one, because some networks block WebSockets.
+ */
+export function addResyncListener(listener: () => void): () => void {
+  const pollTimer = setInterval(() => {
+    if (!authenticatedSocket && !isAppInBackground()) listener();
+  }, FALLBACK_POLL_INTERVAL_MS);
+  return combineCleanups(
+    () => clearInterval(pollTimer),
+    addFrameListener('ready', listener)
+  );
 }
 
 /** The subscription is restored after a reconnect. Returns the unsubscribe function. */

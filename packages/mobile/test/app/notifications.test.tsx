@@ -67,6 +67,17 @@ describe('a stored notice', () => {
     ).toEqual({ id: 'notice-1' });
   });
 
+  it('shows on a network that blocks the socket', async () => {
+    backend.socket.setReachable(false);
+    await launchApp(backend);
+    await advanceTime(1000);
+    backend.api.setResponse(endpoints.listNotices, { items: [buildNotice()] });
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Refund sent')).toBeOnTheScreen();
+  });
+
   it('does not show again, even if marking it read failed', async () => {
     backend.api.setResponse(endpoints.listNotices, { items: [buildNotice()] });
     backend.api.setError(endpoints.markNoticeRead, 503, {

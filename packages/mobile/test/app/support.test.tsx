@@ -109,6 +109,16 @@ beforeEach(async () => {
 describe('chat', () => {
   beforeEach(() => navigateTo('Chat'));
 
+  it('shows a reply on a network that blocks the socket', async () => {
+    await sendChatMessage('Hello');
+    backend.socket.setReachable(false);
+    server.addAgentReply('How can we help?');
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText('How can we help?')).toBeOnTheScreen();
+  });
+
   it('delivers a new thread’s queued messages in order after a restart', async () => {
     backend.api.setReachable(false);
     for (const text of ['First', 'Second', 'Third'])

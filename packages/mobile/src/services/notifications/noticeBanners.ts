@@ -16,7 +16,7 @@ import type { Tone } from '../../theme/tones.ts';
 import { callApi } from '../api/callApi.ts';
 import { isAppInBackground } from '../appState.ts';
 import { queryClient } from '../queryClient.ts';
-import { addFrameListener } from '../riderSocket.ts';
+import { addFrameListener, addResyncListener } from '../riderSocket.ts';
 import { getServerNowMs } from '../serverClock.ts';
 import {
   findObsoleteNotices,
@@ -117,7 +117,7 @@ export function startNoticeBanners(
 
   syncNotices();
   return combineCleanups(
-    addFrameListener('ready', syncNotices),
+    addResyncListener(syncNotices),
     addFrameListener('notice', ({ notice }) => handleNotice(notice)),
     useNotificationStore.subscribe(({ visibleRideId }) => {
       if (visibleRideId) withdrawProgressNotice(visibleRideId);

@@ -13,7 +13,7 @@ import {
 import { combineCleanups } from '../../helpers/combineCleanups.ts';
 import { callApi } from '../api/callApi.ts';
 import { queryClient } from '../queryClient.ts';
-import { addFrameListener } from '../riderSocket.ts';
+import { addFrameListener, addResyncListener } from '../riderSocket.ts';
 
 export const ticketListQuery = infiniteQueryOptions({
   queryKey: ['support', 'tickets', 'list'],
@@ -88,7 +88,7 @@ export async function markTicketRead(id: string): Promise<void> {
 export function startSupportSync(): () => void {
   return combineCleanups(
     addFrameListener('message', ({ message }) => cacheMessage(message)),
-    addFrameListener('ready', () => {
+    addResyncListener(() => {
       void queryClient.invalidateQueries({ queryKey: ['support'] });
     })
   );
