@@ -1,7 +1,7 @@
 // The late notice and its free cancellation. It stays until the car arrives.
 import type { Ride } from '@evenfare/shared/contract/ride';
-import { isBeforeTrip } from '@evenfare/shared/rules/rideTransitions';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { isRunningLate } from '../../helpers/isRunningLate.ts';
 import { Banner } from '../ui/Banner.tsx';
 
 interface LateBannerProps {
@@ -10,8 +10,7 @@ interface LateBannerProps {
 }
 
 export function LateBanner({ ride, onCancel }: LateBannerProps) {
-  const isAwaitingCar = isBeforeTrip(ride.status) && ride.status !== 'arrived';
-  if (ride.lateNoticeAt === null || !isAwaitingCar) return null;
+  if (!isRunningLate(ride)) return null;
 
   return (
     <Banner

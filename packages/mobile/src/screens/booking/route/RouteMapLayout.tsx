@@ -96,7 +96,9 @@ export function RouteMapLayout({
             onUserPan={handleUserPan}
             onCenterChange={editor.pin.setCenter}
           />
-          {isPickingPin && <CenterPin padding={padding} />}
+          {pinOverlay && (
+            <CenterPin kind={pinOverlay.pinKind} padding={padding} />
+          )}
         </>
       )}
     />

@@ -9,6 +9,7 @@ import { Button } from '../../../components/ui/Button.tsx';
 import { IconButton } from '../../../components/ui/IconButton.tsx';
 import type { PinPicker } from '../../../hooks/booking/usePinPicker.ts';
 import type { RouteEditor } from '../../../hooks/booking/useRouteEditor.ts';
+import type { MapPin } from '../../../ports/mapView.ts';
 
 function describePin({ place, error, isOutside }: PinPicker): string {
   if (isOutside) return OUTSIDE_AREA_MESSAGE;
@@ -16,13 +17,18 @@ function describePin({ place, error, isOutside }: PinPicker): string {
   return place?.label ?? 'Finding the address…';
 }
 
+interface PinOverlay extends MapOverlay {
+  pinKind: MapPin['kind'];
+}
+
 /** Returns null while the pin picker is closed. */
-export function buildPinOverlay(editor: RouteEditor): MapOverlay | null {
+export function buildPinOverlay(editor: RouteEditor): PinOverlay | null {
   const { pin, waypoints, activeIndex, selectPlace } = editor;
   if (!pin.origin || activeIndex === null) return null;
   const { kind } = getWaypointRole(waypoints, activeIndex);
 
   return {
+    pinKind: kind,
     contentKey: 'pin',
     detents: PIN_PICKER_DETENTS,
     topControls: (

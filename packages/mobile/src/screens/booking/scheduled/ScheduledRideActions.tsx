@@ -9,6 +9,7 @@ import { CancelRideButton } from '../../../components/trip/CancelRideButton.tsx'
 import { LateBanner } from '../../../components/trip/LateBanner.tsx';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog.tsx';
 import { TextButton } from '../../../components/ui/TextButton.tsx';
+import { isRunningLate } from '../../../helpers/isRunningLate.ts';
 import { useCancelRide } from '../../../hooks/useCancelRide.ts';
 import { useServerNow } from '../../../hooks/useServerNow.ts';
 import { createStylesHook } from '../../../theme/createStylesHook.ts';
@@ -37,11 +38,13 @@ export function ScheduledRideActions({ ride }: { ride: Ride }) {
             onPress={() => navigation.navigate('LiveTrip', { rideId: ride.id })}
           />
         )}
-        <CancelRideButton
-          ride={ride}
-          nowMs={nowMs}
-          onPress={requestCancellation}
-        />
+        {!isRunningLate(ride) && (
+          <CancelRideButton
+            ride={ride}
+            nowMs={nowMs}
+            onPress={requestCancellation}
+          />
+        )}
       </View>
       <ConfirmDialog {...dialogProps} />
     </>
