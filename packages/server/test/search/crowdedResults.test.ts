@@ -26,6 +26,7 @@ const town = await importSearchTown(server.context, {
       { name: 'Canal House', shop: 'books' },
       { name: 'Eastlake Tavern', amenity: 'pub' },
       { name: 'Tower Books', shop: 'books' },
+      { name: 'The Toy Box', shop: 'toys' },
     ],
     ...Object.fromEntries(
       listCompetitors(400, number => [`North Row ${number}`, []])
