@@ -1,7 +1,6 @@
 // City data routes reuse a recent session check. A rider's own data never does.
 import { ConnectionError } from 'sequelize';
 import { expect, test, vi } from 'vitest';
-import { SESSION_LIFETIME_MS } from '../../src/services/auth/sessions.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -47,9 +46,10 @@ test('sessions are checked again after notifications may have been lost', async 
   await rider.api.get(SEARCH_PATH).expect(401);
 });
 
-test('a cached session expires', async () => {
+test('a session is checked again after a minute', async () => {
   const rider = await createCachedRider();
-  server.clock.advance(SESSION_LIFETIME_MS / 1000 + 1);
+  await deleteSessionSilently(rider);
+  server.clock.advance(60);
   await rider.api.get(SEARCH_PATH).expect(401);
 });
 

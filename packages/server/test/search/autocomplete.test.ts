@@ -90,6 +90,17 @@ describe('an unmapped house number', () => {
     }
   );
 
+  test.each([
+    ['between the numbers on its side of the street', 47, 1],
+    ['at the building whose range includes it', 64, 10],
+  ])('is %s', async (_description, number, siteIndex) => {
+    const [place] = await searchPlaces(`${number} quarry lane`);
+
+    expect(
+      computeDistanceM(place, town.getSite('Quarry Lane', siteIndex))
+    ).toBeLessThan(30);
+  });
+
   test('outranks the same number on a street with a similar name', async () => {
     expect((await searchLabels('100 main st'))[0]).toBe('100 Main Street');
   });
@@ -142,7 +153,9 @@ describe('any query', () => {
       ...sites
         .filter(Boolean)
         .map(
-          site => site.name ?? `${site['addr:housenumber'] ?? site} ${street}`
+          site =>
+            site.name?.split(';')[0] ??
+            `${site['addr:housenumber'] ?? site} ${street}`
         ),
     ]
   );

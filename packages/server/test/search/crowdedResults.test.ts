@@ -24,6 +24,7 @@ const town = await importSearchTown(server.context, {
     ),
     'Far Road': [
       { name: 'Canal House', shop: 'books' },
+      { name: 'Parade Books', shop: 'books' },
       { name: 'Eastlake Tavern', amenity: 'pub' },
       { name: 'Tower Books', shop: 'books' },
       { name: 'The Toy Box', shop: 'toys' },
@@ -39,6 +40,7 @@ const position = town.getCorner('Rider Road');
 
 test.each([
   ['also splits in two', 'eastlake', 'Eastlake Tavern'],
+  ['begins a category', 'parade', 'Parade Books'],
   ['completes alternative names', 'canal', 'Canal House'],
 ])('typing a word that %s keeps the result', async (_kind, text, label) => {
   expect(await listDroppingPrefixes(text, label, position)).toEqual([]);

@@ -28,6 +28,7 @@ export const TOWNS = [
         'nuñez balboa, 5, 3º B, 28001 Villaclara, España',
         'Calle Núñez de Balboa nº 5',
         'nunez de balboa #5',
+        'Calle de Núñez de Balboa, 5 - Centro, Villaclara',
       ],
       'Avenida de la Constitución 12': [
         'avda. constitucion 12',
@@ -111,13 +112,14 @@ export const TOWNS = [
         'haupt str 12',
         'HAUPTSTRAẞE 12',
         'huaptstraße 12',
+        'haupsttraße 12',
         'hauptstrase 12',
         'Hauptstr. 12 D-97070 Grünstetten',
         'Hauptstr. 12, 97070 Grünstetten, Deutschland',
       ],
       'Hauptstraße 12A': ['hauptstr 12 a', 'hauptstr12a'],
       'Hauptstraße 14-16': ['hauptstr 14-16', 'hauptstr 14'],
-      Hauptstraße: ['hauptst', 'hauptstra', 'hauptstras'],
+      Hauptstraße: ['hauptst', 'huaptst', 'hauptstra', 'hauptstras'],
       'Müllerweg 3': ['muellerweg 3', 'mullerweg 3', 'müller weg 3'],
       'Karl-Marx-Allee 90': ['karl marx allee 90', 'karlmarxallee 90'],
       'Straße des 17. Juni 5': ['str des 17 juni 5'],
@@ -135,7 +137,7 @@ export const TOWNS = [
       origin: { lat: 42, lon: 25 },
       crossStreet: 'булевард Свобода',
       streets: {
-        'улица Иван Вазов': ['15', '15Б'],
+        'улица Иван Вазов': ['15', '15Б', '17 к1', '17 к4'],
         'улица Липа': [
           {
             name: 'Народен театър',
@@ -150,8 +152,10 @@ export const TOWNS = [
         'ИВАН ВАЗОВ 15',
         'ул. Иван Вазов 15',
         'иван вазво 15',
+        'Бяла Река, ул. Иван Вазов, д. 15',
         'ул. „Иван Вазов“ № 15',
       ],
+      'улица Иван Вазов 17 к4': ['вазов 17к4', 'Иван Вазов 17 к4'],
       'улица Иван Вазов 15Б': ['вазов 15б'],
       'Народен театър': ['народ', 'national theatre'],
     },

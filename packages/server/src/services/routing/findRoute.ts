@@ -9,6 +9,7 @@ import {
   resolveCurbLocations,
   type RouterLocation,
 } from './snapping.ts';
+import { WIDEST_SNAP } from './valhallaConfig.ts';
 
 const VALHALLA_SHAPE_PRECISION = 6;
 
@@ -26,22 +27,35 @@ function requestRoute(router: Router, locations: RouterLocation[]) {
   );
 }
 
+/** Tries the nearest roads, then the nearest connected ones, then any in walking distance. */
+async function requestRouteWithRetries(
+  router: Router,
+  coordinates: Coordinate[]
+) {
+  const nearestRoads = coordinates.map(coordinate => ({
+    ...createCurbLocation(coordinate),
+    minimum_reachability: 0,
+  }));
+  const response = await requestRoute(router, nearestRoads);
+  if (response) {
+    return response;
+  }
+  const curbs = await resolveCurbLocations(router, coordinates);
+  return (
+    (await requestRoute(router, curbs)) ??
+    requestRoute(
+      router,
+      curbs.map(curb => ({ ...curb, ...WIDEST_SNAP }))
+    )
+  );
+}
+
 /** Returns the route through `coordinates` in order, or null if there is none. */
 export async function findRoute(
   router: Router,
   coordinates: Coordinate[]
 ): Promise<Route | null> {
-  // The nearest roads are nearly always connected, so only a retry checks that.
-  const nearestRoads = coordinates.map(coordinate => ({
-    ...createCurbLocation(coordinate),
-    minimum_reachability: 0,
-  }));
-  const response =
-    (await requestRoute(router, nearestRoads)) ??
-    (await requestRoute(
-      router,
-      await resolveCurbLocations(router, coordinates)
-    ));
+  const response = await requestRouteWithRetries(router, coordinates);
   if (!response) {
     return null;
   }

@@ -4,6 +4,9 @@ const MAX_SNAP_DISTANCE_M = 300;
 const MAX_ROUTE_DISTANCE_M = 1_000_000;
 const MAX_MATRIX_DISTANCE_M = 30_000;
 
+/** The most that a request may widen the search for a location's road. */
+export const WIDEST_SNAP = { radius: 200, minimum_reachability: 500 };
+
 const HIERARCHY_LIMITS = {
   max_up_transitions: { 1: 400, 2: 100 },
   expand_within_distance: { 0: 1e8, 1: 20_000, 2: 5000 },
@@ -103,8 +106,8 @@ export function createRouterConfig(archivePath: string) {
         max_matrix_distance: MAX_MATRIX_DISTANCE_M,
         max_matrix_location_pairs: 2500,
       },
-      max_radius: 200,
-      max_reachability: 100,
+      max_radius: WIDEST_SNAP.radius,
+      max_reachability: WIDEST_SNAP.minimum_reachability,
     },
   };
 }

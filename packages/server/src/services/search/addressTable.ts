@@ -68,16 +68,25 @@ export function findAddresses(
   return addresses;
 }
 
-/** The two neighbors of an unmapped `number` and both ends of its street, in ascending order. */
+/**
+ * The two neighbors of an unmapped `number` and both ends of its street, in
+ * ascending order, among the numbers whose remainder by 2 is `parity`.
+ */
 export function listSurroundingAddresses(
   table: AddressTable,
   streetId: number,
-  number: number
+  number: number,
+  parity: number
 ): SearchAddress[] {
   const street = table.get(streetId);
   if (!street) return [];
-  const higherIndex = findLowerBound(street.numbers, number);
-  return [0, higherIndex - 1, higherIndex, street.numbers.length - 1]
-    .filter(index => index in street.numbers)
+  const { numbers } = street;
+  return [
+    numbers.findIndex(other => other % 2 === parity),
+    numbers.findLastIndex(other => other % 2 === parity && other < number),
+    numbers.findIndex(other => other % 2 === parity && other > number),
+    numbers.findLastIndex(other => other % 2 === parity),
+  ]
+    .filter(index => index !== -1)
     .map(index => readAddress(street, index));
 }

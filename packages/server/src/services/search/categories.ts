@@ -5,10 +5,11 @@ import type { Tags } from '../cities/mapData.ts';
 const CATEGORY_RULES = [
   ['airport', 0.6, 'aeroway=aerodrome'],
   ['terminal', 0.6, 'aeroway=terminal'],
+  ['busStation', 0.55, 'amenity=bus_station'],
   [
     'station',
     0.7,
-    'railway=station railway=halt public_transport=station building=train_station amenity=bus_station',
+    'railway=station railway=halt public_transport=station building=train_station',
   ],
   [
     'neighborhood',
@@ -63,7 +64,7 @@ const CATEGORY_RULES = [
   [
     'venue',
     0.2,
-    'amenity shop tourism leisure office craft healthcare historic club',
+    'amenity shop tourism leisure office craft healthcare historic club aeroway=heliport aeroway=helipad',
   ],
   ['landmark', 0.1, 'building place natural landuse man_made addr:housenumber'],
 ] as const;

@@ -2,10 +2,15 @@
 import type { Database } from '../../db/database.ts';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
 import { computeBounds, type Bounds } from '../cities/bounds.ts';
+import { groupBy } from '../collections.ts';
 import { loadAddressTable, type AddressTable } from './addressTable.ts';
 import { LocalityIndex } from './localityIndex.ts';
 import { NameIndexBuilder, type NameIndex } from './matching/nameIndex.ts';
-import { decodeLines, type SearchEntry } from './searchEntry.ts';
+import {
+  decodeLines,
+  type RegionPosition,
+  type SearchEntry,
+} from './searchEntry.ts';
 import { SpatialIndex } from './spatialIndex.ts';
 import { listFillerWords } from './text/fillerWords.ts';
 import { Lexicon } from './text/lexicon.ts';
@@ -17,6 +22,8 @@ export interface CityIndex {
   addresses: AddressTable;
   shapes: SpatialIndex<SearchEntry>;
   localities: LocalityIndex;
+  /** Towns, neighborhoods and postcodes, keyed by their words without spaces. */
+  regions: Map<string, RegionPosition[]>;
 }
 
 /** Other requests are served between pages. */
@@ -41,10 +48,12 @@ export async function loadCityIndex(
   db: Database,
   area: ServiceArea
 ): Promise<CityIndex> {
-  const [regions] = await db.selectRows<{ names: string[] }>(
-    'SELECT names FROM search_regions WHERE dataset_id = $1',
-    [area.datasetId]
-  );
+  const [regions] = await db.selectRows<{
+    names: string[];
+    positions: RegionPosition[];
+  }>('SELECT names, positions FROM search_regions WHERE dataset_id = $1', [
+    area.datasetId,
+  ]);
   const lexicon = new Lexicon(area.languages);
   const builder = new NameIndexBuilder(
     lexicon,
@@ -59,6 +68,9 @@ export async function loadCityIndex(
       entryBounds.push(computeBounds(decodeLines(entry).flat()));
     }
   }
+  const neighborhoods = entries.filter(
+    ({ category }) => category === 'neighborhood'
+  );
   const names = await builder.buildIndex();
   return {
     area,
@@ -71,5 +83,9 @@ export async function loadCityIndex(
     ),
     shapes: new SpatialIndex(entries, ({ id }) => entryBounds[id] as Bounds),
     localities: new LocalityIndex(entries, area.name),
+    regions: groupBy(
+      [...(regions?.positions ?? []), ...neighborhoods],
+      ({ label }) => lexicon.tokenize(label).join('')
+    ),
   };
 }

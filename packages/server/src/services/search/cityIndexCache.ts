@@ -7,8 +7,8 @@ import type { ServiceContext } from '../context.ts';
 import { loadCityIndex, type CityIndex } from './cityIndex.ts';
 
 interface CacheEntry {
-  datasetId: string;
-  index: Promise<CityIndex>;
+  datasetId: string | null;
+  index?: Promise<CityIndex>;
 }
 
 /** After this, the area's previous index is used until the new one has loaded. */
@@ -24,24 +24,27 @@ export function getCityIndex(
     cachesByDatabase.get(db) ?? new Map<string, CacheEntry>();
   cachesByDatabase.set(db, entriesByAreaId);
   const cachedEntry = entriesByAreaId.get(area.id);
-  if (cachedEntry?.datasetId === area.datasetId) return cachedEntry.index;
+  if (cachedEntry?.index && cachedEntry.datasetId === area.datasetId)
+    return cachedEntry.index;
 
   const newIndex = loadCityIndex(db, area);
-  const entry: CacheEntry = {
-    datasetId: area.datasetId,
-    index: pTimeout(newIndex, {
-      milliseconds: REPLACEMENT_TIMEOUT_MS,
-      fallback: () => cachedEntry?.index ?? newIndex,
-    }),
-  };
+  const servedIndex = pTimeout(newIndex, {
+    milliseconds: REPLACEMENT_TIMEOUT_MS,
+    fallback: () => cachedEntry?.index ?? newIndex,
+  });
+  const entry: CacheEntry = { datasetId: area.datasetId, index: servedIndex };
   entriesByAreaId.set(area.id, entry);
   newIndex.then(
     () => {
       entry.index = newIndex;
     },
-    () => entriesByAreaId.delete(area.id)
+    () => {
+      // The next call loads again, and can still fall back to the previous index.
+      entry.datasetId = null;
+      entry.index = cachedEntry?.index;
+    }
   );
-  return entry.index;
+  return servedIndex;
 }
 
 export async function listActiveCityIndexes(

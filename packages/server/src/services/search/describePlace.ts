@@ -24,6 +24,7 @@ const KINDS_BY_CATEGORY: Partial<Record<Category, PlaceResult['kind']>> = {
   airport: 'airport',
   terminal: 'airport',
   station: 'station',
+  busStation: 'station',
   hotel: 'hotel',
 };
 const CROSS_STREET_RADIUS_M = 400;
@@ -65,7 +66,7 @@ export function describePlace({
   };
 }
 
-function addCrossStreet(place: FoundPlace): FoundPlace {
+export function addCrossStreet(place: FoundPlace): FoundPlace {
   const { city, label, point, note } = place;
   const crossStreet = findNearbyEntries(
     city,

@@ -31,6 +31,11 @@ export interface SearchAddress extends Coordinate, HouseNumber {
   streetId: number;
 }
 
+/** A point within a town, a district or a postcode. */
+export interface RegionPosition extends Coordinate {
+  label: string;
+}
+
 export function decodeLines({ polylines }: SearchEntry): Coordinate[][] {
   return polylines.map(polyline => parseRoutePolyline(polyline));
 }

@@ -6,7 +6,6 @@ import type { ServiceContext } from '../context.ts';
 import type { CityIndex } from './cityIndex.ts';
 import { listActiveCityIndexes } from './cityIndexCache.ts';
 import { describeDistinctPlaces } from './describePlace.ts';
-import { COSTS } from './matching/costs.ts';
 import { removeWeakGuesses, selectBest } from './matching/ranking.ts';
 import {
   RESULT_COUNT,
@@ -14,45 +13,11 @@ import {
   type Suggestion,
 } from './query/citySearch.ts';
 import { parseQuery } from './query/parseQuery.ts';
-import { suggestAddresses } from './query/suggestAddresses.ts';
-import { suggestEntries } from './query/suggestEntries.ts';
-import {
-  suggestCommaIntersections,
-  suggestIntersections,
-} from './query/suggestIntersections.ts';
-import { suggestNearLandmark } from './query/suggestNearLandmark.ts';
+import { searchCity } from './query/searchCity.ts';
 import { reverseGeocode } from './reverseGeocode.ts';
 import { parseCoordinate } from './text/parseCoordinate.ts';
 
 const MAX_NEARBY_DISTANCE_M = 100_000;
-
-/** Finds the address in "Unmapped Business, 855 Davie St". */
-function suggestFromQualifiers(search: CitySearch): Suggestion[] {
-  const query = parseQuery(search.qualifiers.join(), search.city.lexicon);
-  const suggestions = suggestAddresses({ ...search, ...query });
-  return suggestions.map(suggestion => ({
-    ...suggestion,
-    score: suggestion.score - COSTS.unusualReading,
-    isGuess: true,
-  }));
-}
-
-function searchCity(search: CitySearch): Suggestion[] {
-  const suggestions = [...suggestEntries(search), ...suggestAddresses(search)];
-  if (search.allowsUnknownWord) return suggestions;
-  // "oak main" is an intersection rather than Oak Pharmacy on Main Street.
-  const allowsMissingConnector = suggestions.every(
-    ({ isGuess, textScore }) => isGuess || textScore <= -COSTS.locationWord
-  );
-  const hasOnlyGuesses = suggestions.every(({ isGuess }) => isGuess);
-  return [
-    ...suggestions,
-    ...(hasOnlyGuesses ? suggestNearLandmark(search) : []),
-    ...suggestIntersections(search, { allowsMissingConnector }),
-    ...suggestCommaIntersections(search),
-    ...suggestFromQualifiers(search),
-  ];
-}
 
 /** Several readings can find one place, and an intersection in either order. */
 function formatPlaceKey({ place: { kind, label, point } }: Suggestion): string {

@@ -4,7 +4,11 @@ import type { CityFile } from '../../cities/cityFile.ts';
 import type { MapData } from '../../cities/mapData.ts';
 import type { StorageContext } from '../../context.ts';
 import { buildEntries } from './buildEntries.ts';
-import { collectAddresses, collectRegionNames } from './collectAddresses.ts';
+import { collectAddresses } from './collectAddresses.ts';
+import {
+  collectRegionNames,
+  collectRegionPositions,
+} from './collectRegions.ts';
 import { createIndexingContext } from './indexingContext.ts';
 
 const INSERT_BATCH_SIZE = 5000;
@@ -55,8 +59,12 @@ export async function buildSearchIndex(
   await insertRows(INSERT_ENTRIES_SQL, entries);
   await insertRows(INSERT_ADDRESSES_SQL, addresses);
   await db.selectRows(
-    'INSERT INTO search_regions (dataset_id, names) VALUES ($1, $2)',
-    [datasetId, collectRegionNames(mapData)],
+    'INSERT INTO search_regions (dataset_id, names, positions) VALUES ($1, $2, $3)',
+    [
+      datasetId,
+      collectRegionNames(mapData),
+      JSON.stringify(collectRegionPositions(context)),
+    ],
     transaction
   );
   // Without statistics on the new dataset, the planner scans all its addresses.

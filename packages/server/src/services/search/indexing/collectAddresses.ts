@@ -1,5 +1,4 @@
-// Reads the house numbers of a map, and the regions that its addresses name.
-import type { MapData } from '../../cities/mapData.ts';
+// Reads the house numbers of a map.
 import type { SearchAddress } from '../searchEntry.ts';
 import { parseHouseNumbers } from '../text/houseNumber.ts';
 import type { Street } from './collectStreets.ts';
@@ -7,13 +6,6 @@ import type { IndexingContext } from './indexingContext.ts';
 import { iterateFeatures, type MapFeature } from './mapFeatures.ts';
 import { cleanName } from './readNames.ts';
 import type { StreetDirectory } from './streetDirectory.ts';
-
-const REGION_KEYS = [
-  'addr:city',
-  'addr:postcode',
-  'addr:state',
-  'addr:province',
-];
 
 function resolveStreet(
   directory: StreetDirectory,
@@ -54,12 +46,4 @@ export function collectAddresses({
     }
   }
   return taggedAddresses.concat(inferredAddresses);
-}
-
-export function collectRegionNames({ nodes, ways }: MapData): string[] {
-  const names = new Set<string | undefined>();
-  for (const { tags } of [...nodes, ...ways]) {
-    for (const key of REGION_KEYS) names.add(tags[key]);
-  }
-  return [...names].map(name => cleanName(name)).filter(name => name !== '');
 }

@@ -12,7 +12,7 @@ export function createIndexingContext(cityFile: CityFile, mapData: MapData) {
     cityFile,
     mapData,
     lexicon,
-    curbLocator: new CurbLocator(mapData.ways),
+    curbLocator: new CurbLocator(mapData),
     streetDirectory: new StreetDirectory(
       collectStreets(mapData.ways, lexicon),
       lexicon

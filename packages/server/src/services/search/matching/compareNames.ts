@@ -185,10 +185,12 @@ function compareName(
     completionCost:
       (isUnfinished ? COSTS.unfinishedWord : wholeWordsCost) +
       (omissionCost >= minUnfinishedCost ? COSTS.unfinishedName : 0),
-    isGuess: assignments.some(
-      ({ cost, isSkippedLastWord }) =>
-        cost >= MIN_GUESS_COST || isSkippedLastWord
-    ),
+    isGuess:
+      !assignments.some(({ target }) => target === 'name') ||
+      assignments.some(
+        ({ cost, isSkippedLastWord }) =>
+          cost >= MIN_GUESS_COST || isSkippedLastWord
+      ),
   };
 }
 

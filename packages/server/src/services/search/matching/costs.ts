@@ -42,6 +42,8 @@ export const COSTS = {
   missingConnector: 0.15,
 
   perDistanceDoubling: 0.09,
+  /** Above `unknownNumber`: an estimate in the named town beats a match elsewhere. */
+  outsideRegion: 0.45,
   perKmFromLandmark: 0.5,
 
   // These order the results, but do not select them.

@@ -53,6 +53,7 @@ export class NameIndexBuilder {
     const names = [label, ...alternativeNames, ...this.listAcronyms(entry)].map(
       name => this.internPhrase(name)
     );
+    names.push(...this.listUnsplitNames(label));
     const categoryWords = this.internCategory(category);
     const locationWords = [address ?? '', ...localities].flatMap(name =>
       this.internPhrase(name)
@@ -86,6 +87,14 @@ export class NameIndexBuilder {
     return [words, words.filter(word => !word.isStopWord)]
       .filter(({ length }) => length >= MIN_ACRONYM_LENGTH)
       .map(initialedWords => initialedWords.map(word => word.text[0]).join(''));
+  }
+
+  /** A compound that is mistyped or unfinished cannot be split, so it is also indexed whole. */
+  private listUnsplitNames(label: string): Word[][] {
+    const texts = this.lexicon.splitFoldedWords(label);
+    return texts.length < this.internPhrase(label).length
+      ? [texts.map(text => this.internWord(text))]
+      : [];
   }
 
   private internCategory(category: Category): Word[] {

@@ -6,7 +6,7 @@ export interface Relevance {
   score: number;
   /** The cost of what is still to be typed, which `score` leaves out. */
   completionCost: number;
-  /** The match needs a typo, an ignored word or an unmapped house number. */
+  /** The match is by category alone, or needs a typo, an ignored word or an unmapped number. */
   isGuess: boolean;
 }
 

@@ -6,6 +6,7 @@ import FlatQueue from 'flatqueue';
 import type { TypedFastBitSet } from 'typedfastbitset';
 import type { SearchEntry } from '../searchEntry.ts';
 import { compareNames } from './compareNames.ts';
+import { COSTS } from './costs.ts';
 import { findCandidates, MAX_UNFILTERED_COUNT } from './findCandidates.ts';
 import type { IndexedEntry, NameIndex } from './nameIndex.ts';
 import { computeProminence, type Relevance } from './ranking.ts';
@@ -54,7 +55,10 @@ export function scoreCandidates(
   // The best matches that are not guesses, with the lowest score first.
   const bestIds = new FlatQueue<number>();
 
-  for (const ids of findCandidates(index, terms, entryIds)) {
+  const idLists = findCandidates(index, terms, entryIds);
+  for (const ids of idLists) {
+    // Among the closest matches, a fully typed name is shown above its score.
+    const displayBonus = ids === idLists[0] ? COSTS.unfinishedName : 0;
     const queue = index.prominence.queueMostProminent(
       ids,
       origin,
@@ -78,7 +82,8 @@ export function scoreCandidates(
       // No later candidate can score above this one's prominence.
       const isRestOutranked =
         bestIds.length === matchCount &&
-        match.score - match.textScore < (bestIds.peekValue() as number);
+        match.score - match.textScore + displayBonus <
+          (bestIds.peekValue() as number);
       if (isRestOutranked && ids.length > MAX_UNFILTERED_COUNT) break;
     }
   }

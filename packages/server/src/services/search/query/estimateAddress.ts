@@ -4,6 +4,10 @@ import {
   computeDistanceM,
   interpolateCoordinate,
 } from '@evenfare/shared/geo/distance';
+import {
+  listSurroundingAddresses,
+  type AddressTable,
+} from '../addressTable.ts';
 import { projectOntoLines } from '../geometry.ts';
 import { COSTS } from '../matching/costs.ts';
 import {
@@ -11,9 +15,12 @@ import {
   type SearchAddress,
   type SearchEntry,
 } from '../searchEntry.ts';
+import { isNumberInRange } from '../text/houseNumber.ts';
 
 /** Addresses that are closer together do not show which way the numbers run. */
 const MIN_EXTRAPOLATION_BASE_M = 60;
+/** The sides of a street can be out of step, so the opposite one must be closer by this many numbers. */
+const OPPOSITE_SIDE_MARGIN = 4;
 
 function interpolateNumber(
   from: SearchAddress,
@@ -27,16 +34,50 @@ function interpolateNumber(
   );
 }
 
-/** `knownAddresses` are on `street`, in ascending order, and do not include `number`. */
-export function estimateAddress(
+function measureGap(addresses: SearchAddress[], number: number): number {
+  return Math.min(
+    ...addresses.map(address => Math.abs(address.number - number))
+  );
+}
+
+/** Prefers the side of the street that `number` is on, odd or even. */
+function chooseKnownAddresses(
+  table: AddressTable,
   street: SearchEntry,
-  knownAddresses: SearchAddress[],
+  number: number
+): SearchAddress[] {
+  const ownSide = listSurroundingAddresses(
+    table,
+    street.id,
+    number,
+    number % 2
+  );
+  const oppositeSide = listSurroundingAddresses(
+    table,
+    street.id,
+    number,
+    (number + 1) % 2
+  );
+  return measureGap(ownSide, number) <=
+    measureGap(oppositeSide, number) + OPPOSITE_SIDE_MARGIN
+    ? ownSide
+    : [...ownSide, ...oppositeSide].sort((a, b) => a.number - b.number);
+}
+
+/** `number` must not be mapped on `street`. */
+export function estimateAddress(
+  table: AddressTable,
+  street: SearchEntry,
   number: number
 ): { point: Coordinate; cost: number } {
+  const knownAddresses = chooseKnownAddresses(table, street, number);
   const snapToStreet = (point: Coordinate) =>
     projectOntoLines(point, decodeLines(street));
   const lower = knownAddresses.findLast(address => address.number < number);
   const higher = knownAddresses.find(address => address.number > number);
+  if (lower && isNumberInRange(number, lower)) {
+    return { point: lower, cost: COSTS.otherNumberSuffix };
+  }
   if (lower && higher) {
     return {
       point: snapToStreet(interpolateNumber(lower, higher, number)) ?? lower,

@@ -2,7 +2,11 @@
 import type { CityIndex } from '../cityIndex.ts';
 import { COSTS } from '../matching/costs.ts';
 import type { Token } from '../matching/terms.ts';
-import { parseHouseNumbers, type HouseNumber } from '../text/houseNumber.ts';
+import {
+  COMPOUND_NUMBER_SOURCE,
+  parseHouseNumbers,
+  type HouseNumber,
+} from '../text/houseNumber.ts';
 import type { Lexicon } from '../text/lexicon.ts';
 import type { CitySearch } from './citySearch.ts';
 import { tokenizePhrase } from './parseQuery.ts';
@@ -21,6 +25,7 @@ const POSTCODE_LENGTH = 5;
 const NUMBER =
   /(?<![\p{L}\d]|\d[-/])\d+(?:bis|ter|\p{L})?(?![\p{L}\d])(?=((?: ?[-/] ?\d+\p{L}?| \d\/\d| bis| ter|[ -]\p{L})(?![\p{L}\d']))?)/gu;
 const LETTER_BEFORE_STREET = /(?<=^\d+)\p{L}(?= \S)/u;
+const FINAL_COMPOUND_NUMBER = new RegExp(` ${COMPOUND_NUMBER_SOURCE}$`, 'u');
 
 function readStreet(lexicon: Lexicon, before: string, after: string) {
   const leadingTokens = tokenizePhrase(lexicon, before, 'required');
@@ -75,6 +80,28 @@ function readNumbers(
     });
 }
 
+function readCompoundNumber(
+  { lexicon }: CityIndex,
+  subject: string
+): AddressReading[] {
+  const match = FINAL_COMPOUND_NUMBER.exec(subject);
+  if (!match) return [];
+  const [, digits, suffix = ''] = match;
+  return [
+    {
+      houseNumber: { number: Number(digits), suffix },
+      streetTokens: tokenizePhrase(
+        lexicon,
+        subject.slice(0, match.index),
+        'required'
+      ),
+      cost: 0,
+      // It may as well be an ordinal or a short word: "w 59th", "w 59 st".
+      mustBeMapped: !/\p{L}\d/u.test(suffix) || suffix.startsWith(' '),
+    },
+  ];
+}
+
 export function listAddressReadings({
   subject,
   city,
@@ -84,5 +111,8 @@ export function listAddressReadings({
   const spacings = city.lexicon.genericWords.has(letter)
     ? [subject, subject.replace(LETTER_BEFORE_STREET, ' $&')]
     : [subject];
-  return spacings.flatMap(spacing => readNumbers(city, spacing));
+  return [
+    ...spacings.flatMap(spacing => readNumbers(city, spacing)),
+    ...readCompoundNumber(city, subject),
+  ];
 }

@@ -11,9 +11,12 @@ export interface ParsedQuery {
 }
 
 const MAX_PHRASE_TOKEN_COUNT = 20;
-const SECTION_SEPARATOR = /[,;(\n،、]/;
+// Brazilian addresses put a dash after the number: "Rua Azul, 120 - Centro".
+const SECTION_SEPARATOR = /[,;(\n،、]|(?<=\d) - (?=\p{L}{4})/u;
 const LETTER = /\p{L}/u;
-const BARE_HOUSE_NUMBER = /^(?:n[or]?\.?|#)? ?\d{1,4} ?(?:\p{L}|bis)?$/u;
+// After an optional abbreviation for "number" or "house": "nr 5", "д. 17".
+const BARE_HOUSE_NUMBER =
+  /^(?:\p{L}{1,2}\.|n[or]?|#)? ?(\d{1,4} ?(?:\p{L}|bis)?)$/u;
 // Five digits after a house number, or a British or Canadian outward code after a word.
 const POSTCODE_START =
   /(?<=\b\d+[a-z]?\b.*) (?=(?:[a-z]{1,2}-)?\d{5})|(?<=\p{L}.*) (?=[a-z]{1,2}\d[a-z\d]?\b)/u;
@@ -60,11 +63,10 @@ export function parseQuery(text: string, lexicon: Lexicon): ParsedQuery {
       sections.findIndex(section => LETTER.test(section))
     ) + 1
   );
-  if (
-    !/^\d|\d$/.test(subjectSections.join()) &&
-    BARE_HOUSE_NUMBER.test(sections[0] ?? '')
-  ) {
-    subjectSections.push(...sections.splice(0, 1));
+  const houseNumber = BARE_HOUSE_NUMBER.exec(sections[0] ?? '')?.[1];
+  if (houseNumber && !/^\d|\d$/.test(subjectSections.join())) {
+    subjectSections.push(houseNumber);
+    sections.shift();
   }
   return {
     subject: subjectSections.join(' '),

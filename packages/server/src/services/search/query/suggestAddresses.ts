@@ -1,11 +1,15 @@
 // Reads the query as a house number on a street.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
-import { findAddresses, listSurroundingAddresses } from '../addressTable.ts';
+import { findAddresses } from '../addressTable.ts';
 import { COSTS } from '../matching/costs.ts';
 import { computeProminence, selectBest } from '../matching/ranking.ts';
 import type { SearchAddress } from '../searchEntry.ts';
-import { formatStreetAddress, type HouseNumber } from '../text/houseNumber.ts';
+import {
+  formatStreetAddress,
+  normalizeSuffix,
+  type HouseNumber,
+} from '../text/houseNumber.ts';
 import {
   matchPhrase,
   RESULT_COUNT,
@@ -33,13 +37,16 @@ function matchMappedAddresses(
   sameNumber: SearchAddress[],
   { houseNumber, mustBeMapped }: AddressReading
 ): AddressMatch[] {
-  const exact = sameNumber.find(({ suffix }) => suffix === houseNumber.suffix);
-  if (exact) return [{ houseNumber, point: exact, cost: 0 }];
+  const typedSuffix = normalizeSuffix(houseNumber.suffix);
+  const exact = sameNumber.find(
+    ({ suffix }) => normalizeSuffix(suffix) === typedSuffix
+  );
+  if (exact) return [{ houseNumber: exact, point: exact, cost: 0 }];
   if (mustBeMapped) return [];
   const cost = COSTS.otherNumberSuffix;
   // "12" offers 12A and 12B, and an unmapped "12C" takes the position of one of them.
   const completions = sameNumber
-    .filter(({ suffix }) => suffix.startsWith(houseNumber.suffix))
+    .filter(({ suffix }) => normalizeSuffix(suffix).startsWith(typedSuffix))
     .slice(0, MAX_OTHER_SUFFIX_COUNT);
   return completions.length > 0
     ? completions.map(address => ({
@@ -74,14 +81,9 @@ function suggestForReading(
       const isEstimate =
         matches.length === 0 && estimatedStreets.includes(street);
       if (isEstimate) {
-        const knownAddresses = listSurroundingAddresses(
-          city.addresses,
-          street.id,
-          number
-        );
         matches.push({
           houseNumber,
-          ...estimateAddress(street, knownAddresses, number),
+          ...estimateAddress(city.addresses, street, number),
         });
       }
 

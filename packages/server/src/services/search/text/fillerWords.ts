@@ -6,8 +6,11 @@ import type { Lexicon } from './lexicon.ts';
 const COUNTRY_ALIASES: Record<string, string> = {
   AE: 'UAE',
   GB: 'UK England Scotland Wales',
+  NL: 'The Netherlands Holland',
   US: 'USA America',
 };
+// The end of a postcode such as "NP20 2RD" would make a house number optional.
+const ORDINAL_LOOKALIKE = /^\d{1,3}(st|nd|rd|th)?$/;
 
 export function listFillerWords(
   lexicon: Lexicon,
@@ -29,7 +32,9 @@ export function listFillerWords(
     // A neighboring "West Vancouver" must not make "west" optional in every query.
     ...regionNames
       .flatMap(regionName => lexicon.tokenize(regionName))
-      .filter(word => !lexicon.genericWords.has(word)),
+      .filter(
+        word => !lexicon.genericWords.has(word) && !ORDINAL_LOOKALIKE.test(word)
+      ),
     ...lexicon.unitWords,
   ];
 }

@@ -76,13 +76,18 @@ export class Lexicon {
     return this.splitFoldedWords(text).flatMap(word => {
       // "Hauptbahnhof" stays whole, or it would lose its abbreviation.
       if (this.synonymsByWord.has(word)) return word;
-      const suffix = this.compoundSuffixes.find(
-        candidate =>
-          word.endsWith(candidate) &&
-          word.length >= candidate.length + MIN_COMPOUND_STEM_LENGTH
-      );
+      const suffix = this.findCompoundSuffix(word);
       return suffix ? [word.slice(0, -suffix.length), suffix] : word;
     });
+  }
+
+  /** Like `tokenize`, but compounds stay whole. */
+  splitFoldedWords(text: string): string[] {
+    return this.tables.reduce(
+      (words, { foldSpelling }) =>
+        foldSpelling ? words.map(foldSpelling) : words,
+      splitWords(text)
+    );
   }
 
   /** False for stop words, street types, directions and titles. */
@@ -99,7 +104,11 @@ export class Lexicon {
     const synonyms = this.synonymsByWord.get(numeral ?? word) ?? [];
     const singular = word.replace(/(?<=[a-z]{3})s$/, '');
     const plural = this.categoryWords.has(word) ? `${word}s` : word;
-    return [...new Set([word, singular, plural, ...synonyms, ...ordinals])];
+    // "Hauptbahnhof" is not split, but is still a "Bahnhof".
+    const head = (synonyms.length > 0 && this.findCompoundSuffix(word)) || word;
+    return [
+      ...new Set([word, singular, plural, head, ...synonyms, ...ordinals]),
+    ];
   }
 
   /** The same words for "W 12th Ave" and "West Twelfth Avenue". */
@@ -122,6 +131,14 @@ export class Lexicon {
     return this.synonymsByWord.get(word)?.[1] ?? word;
   }
 
+  private findCompoundSuffix(word: string): string | undefined {
+    return this.compoundSuffixes.find(
+      suffix =>
+        word.endsWith(suffix) &&
+        word.length >= suffix.length + MIN_COMPOUND_STEM_LENGTH
+    );
+  }
+
   private findNumeral(word: string): string | undefined {
     const [, digits, suffix = ''] = /^(\d+)(.*)/.exec(word) ?? [];
     return digits && this.ordinalSuffixes.includes(suffix)
@@ -134,14 +151,6 @@ export class Lexicon {
       ...(this.synonymsByWord.get(word) ?? []),
       ...synonyms,
     ]);
-  }
-
-  private splitFoldedWords(text: string): string[] {
-    return this.tables.reduce(
-      (words, { foldSpelling }) =>
-        foldSpelling ? words.map(foldSpelling) : words,
-      splitWords(text)
-    );
   }
 
   private parseGroups(wordList = ''): string[][] {

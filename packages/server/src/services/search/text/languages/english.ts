@@ -32,6 +32,7 @@ export const ENGLISH: LanguageTable = {
     terminal: 'terminal',
     station: 'station train rail railway subway metro',
     ferry: 'ferry terminal',
+    busStation: 'bus coach station',
     hospital: 'hospital emergency',
     stadium: 'stadium arena',
     university: 'university college campus',

@@ -20,6 +20,7 @@ export const FRENCH: LanguageTable = {
     airport: 'aéroport',
     terminal: 'aérogare',
     station: 'gare',
+    busStation: 'gare routière bus',
     hospital: 'hôpital urgences',
     stadium: 'stade',
     university: 'université',

@@ -21,6 +21,7 @@ export const GERMAN: LanguageTable = {
     airport: 'flughafen',
     station: 'bahnhof haltestelle sbahn sbahnhof ubahn ubahnhof',
     ferry: 'fähre',
+    busStation: 'bus busbahnhof zob',
     hospital: 'krankenhaus klinik spital',
     stadium: 'stadion',
     university: 'universität hochschule',

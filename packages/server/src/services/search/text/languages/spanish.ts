@@ -20,6 +20,7 @@ export const SPANISH: LanguageTable = {
   categoryWords: {
     airport: 'aeropuerto',
     station: 'estación tren',
+    busStation: 'estación terminal autobuses',
     hospital: 'urgencias',
     stadium: 'estadio',
     university: 'universidad',
