@@ -1,5 +1,6 @@
 // Creates the connection pool and binds the models to it.
 import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
+import { queueTransactionQueries } from './batching/queueTransactionQueries.ts';
 import { addDefaultRole } from './connectionUrl.ts';
 import { defineAccountModels } from './models/accounts/index.ts';
 import { defineCityModels } from './models/cities/index.ts';
@@ -34,6 +35,7 @@ export function openDatabase(
       idle_in_transaction_session_timeout: 2 * queryTimeoutMs,
     },
   });
+  queueTransactionQueries(sequelize);
 
   return {
     sequelize,

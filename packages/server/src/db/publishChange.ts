@@ -1,5 +1,6 @@
 // Announces a change to every server. PostgreSQL delivers it on commit only.
 import type { Transaction } from 'sequelize';
+import { notifyChannel } from './batching/batchedWrites.ts';
 import type { Database } from './database.ts';
 
 export const CHANGES_CHANNEL = 'changes';
@@ -14,14 +15,15 @@ export type Change =
   | { kind: 'message'; userId: string; ticketId: string; sequence: number }
   | { kind: 'catalog' };
 
-export async function publishChange(
+export function publishChange(
   db: Database,
   change: Change,
   transaction: Transaction
 ): Promise<void> {
-  await db.selectRows(
-    'SELECT pg_notify($1, $2)',
-    [CHANGES_CHANNEL, JSON.stringify(change)],
+  return notifyChannel(
+    db,
+    CHANGES_CHANNEL,
+    JSON.stringify(change),
     transaction
   );
 }

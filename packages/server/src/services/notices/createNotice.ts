@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Notice } from '@evenfare/shared/contract/notices';
 import type { Transaction } from 'sequelize';
+import { insertRow } from '../../db/batching/batchedWrites.ts';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
@@ -26,22 +27,21 @@ export async function createNotice(
 ): Promise<void> {
   const { db, clock } = context;
   const id = randomUUID();
-  await db.Notice.create(
-    { id, userId, rideId, kind, title, message, at: clock.now() },
-    { transaction, validate: false, returning: false }
-  );
-  await publishChange(
-    db,
-    { kind: 'notice', userId, noticeId: id },
-    transaction
-  );
-
   const content = { id, title, text: message, rideId, ticketId: null };
-  await queueMessage(
-    context,
-    { userId, channel: 'push', toggle: 'rideUpdates', content },
-    transaction
-  );
+  await Promise.all([
+    insertRow(
+      db,
+      db.Notice,
+      { id, userId, rideId, kind, title, message, at: clock.now() },
+      transaction
+    ),
+    publishChange(db, { kind: 'notice', userId, noticeId: id }, transaction),
+    queueMessage(
+      context,
+      { userId, channel: 'push', toggle: 'rideUpdates', content },
+      transaction
+    ),
+  ]);
   if (scheduledFor && ALERT_KINDS.includes(kind)) {
     await queueMessage(
       context,

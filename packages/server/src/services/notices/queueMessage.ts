@@ -1,4 +1,5 @@
 import type { Transaction } from 'sequelize';
+import { insertRow } from '../../db/batching/batchedWrites.ts';
 import type { OutboxMessageRow } from '../../db/models/rides/outboxMessage.ts';
 import type { ServiceContext } from '../context.ts';
 
@@ -8,8 +9,10 @@ export async function queueMessage(
   message: Pick<OutboxMessageRow, 'userId' | 'channel' | 'toggle' | 'content'>,
   transaction: Transaction
 ): Promise<void> {
-  await db.OutboxMessage.create(
+  await insertRow(
+    db,
+    db.OutboxMessage,
     { ...message, nextAttemptAt: clock.now() },
-    { transaction, validate: false, returning: false }
+    transaction
   );
 }

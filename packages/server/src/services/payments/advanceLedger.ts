@@ -1,6 +1,8 @@
 // The only writer of new payment operations and of the payment summary.
 import { randomUUID } from 'node:crypto';
+import { addSeconds } from '@evenfare/shared/rules/instant';
 import type { Transaction } from 'sequelize';
+import { insertRow, updateRow } from '../../db/batching/batchedWrites.ts';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
@@ -9,18 +11,21 @@ import {
   type Ledger,
   type PaymentOperation,
   type PlannedOperation,
+  type SettlementRide,
 } from './ledger.ts';
 import { planSettlement } from './planSettlement.ts';
 import { summarizeLedger } from './summarizeLedger.ts';
 
-/** Stores `planned` as pending, and appends it to `ledger.operations`. */
-export async function appendOperation(
-  { db, clock }: ServiceContext,
-  ride: RideAttributes,
+export type LedgerRide = SettlementRide &
+  Pick<RideAttributes, 'id' | 'userId' | 'currency'>;
+
+/** Adds `planned` to `ledger.operations`, as pending. `advanceLedger` stores it. */
+export function appendOperation(
+  ride: LedgerRide,
   ledger: Ledger,
   planned: PlannedOperation,
-  transaction: Transaction
-): Promise<void> {
+  now: Date
+): void {
   const operation: PaymentOperation = {
     id: randomUUID(),
     rideId: ride.id,
@@ -30,33 +35,30 @@ export async function appendOperation(
     refundId: null,
     providerRef: null,
     expiresAt: null,
-    createdAt: clock.now(),
+    createdAt: now,
     resolvedAt: null,
     ...planned,
   };
-  await db.PaymentOperation.create(operation, {
-    transaction,
-    validate: false,
-    returning: false,
-  });
   ledger.operations.push(operation);
 }
 
 /**
- * Appends the operation that is due, if any, then stores the summary and the
- * next deadline. The caller must hold the ride's row lock.
+ * Appends the operation that is due, if any, then stores the new operations, the
+ * summary and the next deadline. The caller must hold the ride's row lock. The
+ * settlement job leaves a pending operation to the caller for `leaseS` seconds.
  */
 export async function advanceLedger(
   context: ServiceContext,
-  ride: RideAttributes,
+  ride: LedgerRide,
   ledger: Ledger,
-  transaction: Transaction
+  transaction: Transaction,
+  { leaseS = 0 } = {}
 ) {
   const { db } = context;
   const now = context.clock.now();
   const step = planSettlement(ride, ledger, now);
   if (step && step.dueAt <= now) {
-    await appendOperation(context, ride, ledger, step.operation, transaction);
+    appendOperation(ride, ledger, step.operation, now);
   }
 
   const hasPendingOperation = ledger.operations.some(isPending);
@@ -71,28 +73,36 @@ export async function advanceLedger(
     ...summary,
     retryMethodId: ledger.retryMethodId,
     writtenOffAt: ledger.writtenOffAt,
-    dueAt: hasPendingOperation ? now : (step?.dueAt ?? null),
+    dueAt: hasPendingOperation
+      ? addSeconds(now, leaseS)
+      : (step?.dueAt ?? null),
   };
   const { id: rideId, userId, currency } = ride;
-  if (ledger.storedOwingCents === null) {
-    await db.Payment.create(
-      { rideId, userId, currency, ...attributes },
-      { transaction, validate: false, returning: false }
-    );
-  } else {
-    await db.Payment.update(attributes, {
-      where: { rideId },
-      transaction,
-      validate: false,
-    });
-  }
+  const newOperations = ledger.operations.slice(ledger.storedOperationCount);
+  await Promise.all([
+    ...newOperations.map(operation =>
+      insertRow(db, db.PaymentOperation, operation, transaction)
+    ),
+    ledger.paymentId
+      ? updateRow(
+          db,
+          db.Payment,
+          { id: ledger.paymentId, ...attributes },
+          transaction
+        )
+      : insertRow(
+          db,
+          db.Payment,
+          { id: randomUUID(), rideId, userId, currency, ...attributes },
+          transaction
+        ),
+  ]);
 
-  const previousOwingCents = ledger.storedOwingCents ?? 0;
-  if (summary.owingCents !== previousOwingCents) {
+  if (summary.owingCents !== ledger.storedOwingCents) {
     await publishChange(db, { kind: 'account', userId }, transaction);
   }
   return {
     hasPendingOperation,
-    newDebtCents: previousOwingCents === 0 ? summary.owingCents : 0,
+    newDebtCents: ledger.storedOwingCents === 0 ? summary.owingCents : 0,
   };
 }

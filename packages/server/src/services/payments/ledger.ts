@@ -18,8 +18,10 @@ export interface Ledger {
   activeMethodId: string | null;
   retryMethodId: string | null;
   writtenOffAt: Date | null;
-  /** The stored debt; null before the payment row exists. */
-  storedOwingCents: number | null;
+  /** null before the payment row exists. */
+  paymentId: string | null;
+  storedOwingCents: number;
+  storedOperationCount: number;
 }
 
 export type SettlementRide = Pick<

@@ -1,5 +1,6 @@
 // Reads everything that planning needs in one statement.
 import type { Transaction } from 'sequelize';
+import { createBatchedQuery } from '../../db/batching/createBatchedQuery.ts';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import type { Ledger, PaymentOperation } from './ledger.ts';
@@ -13,23 +14,26 @@ export const OPERATION_COLUMNS_SQL = `
   operation.provider_ref AS "providerRef", operation.expires_at AS "expiresAt",
   operation.created_at AS "createdAt", operation.resolved_at AS "resolvedAt"`;
 
-const LEDGER_SQL = `
-  SELECT ${OPERATION_COLUMNS_SQL},
-    coalesce(ride_method.id, users.default_payment_method_id) AS "activeMethodId",
-    retry_method.id AS "retryMethodId",
-    payment.written_off_at AS "writtenOffAt",
+// LIMIT and ORDER BY force index lookups for each input, where a join could scan the table.
+const selectLedgerRows = createBatchedQuery<
+  Omit<Ledger, 'operations'> & PaymentOperation
+>(`
+  SELECT input.ordinality, ${OPERATION_COLUMNS_SQL},
+    coalesce(
+      (SELECT id FROM payment_methods WHERE id = input.method_id AND deleted_at IS NULL),
+      (SELECT default_payment_method_id FROM users WHERE id = payment.user_id)
+    ) AS "activeMethodId",
+    (
+      SELECT id FROM payment_methods WHERE id = payment.retry_method_id AND deleted_at IS NULL
+    ) AS "retryMethodId",
+    payment.id AS "paymentId", payment.written_off_at AS "writtenOffAt",
     payment.owing_cents AS "storedOwingCents"
-  FROM users
-  LEFT JOIN payments payment ON payment.ride_id = $2
-  LEFT JOIN payment_operations operation ON operation.ride_id = $2
-  LEFT JOIN payment_methods ride_method
-    ON ride_method.id = $3 AND ride_method.deleted_at IS NULL
-  LEFT JOIN payment_methods retry_method
-    ON retry_method.id = payment.retry_method_id AND retry_method.deleted_at IS NULL
-  WHERE users.id = $1
-  ORDER BY operation.sequence`;
-
-type LedgerRow = Omit<Ledger, 'operations'> & (PaymentOperation | { id: null });
+  FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS input (ride_id, method_id),
+    LATERAL (SELECT * FROM payments WHERE ride_id = input.ride_id LIMIT 1) payment,
+    LATERAL (
+      SELECT * FROM payment_operations WHERE ride_id = input.ride_id ORDER BY sequence
+    ) operation
+  ORDER BY operation.sequence`);
 
 /** The caller must hold the ride's row lock. */
 export async function loadLedger(
@@ -37,20 +41,22 @@ export async function loadLedger(
   ride: RideAttributes,
   transaction: Transaction
 ): Promise<Ledger> {
-  const rows = await db.selectRows<LedgerRow>(
-    LEDGER_SQL,
-    [ride.userId, ride.id, ride.paymentMethodId],
+  const rows = await selectLedgerRows(
+    db,
+    [ride.id, ride.paymentMethodId],
     transaction
   );
   const [firstRow] = rows;
   if (!firstRow) {
-    throw new Error(`User ${ride.userId} of ride ${ride.id} does not exist`);
+    throw new Error(`Ride ${ride.id} has no payment operation`);
   }
   return {
-    operations: rows.filter(row => row.id !== null),
+    operations: rows,
     activeMethodId: firstRow.activeMethodId,
     retryMethodId: firstRow.retryMethodId,
     writtenOffAt: firstRow.writtenOffAt,
+    paymentId: firstRow.paymentId,
     storedOwingCents: firstRow.storedOwingCents,
+    storedOperationCount: rows.length,
   };
 }

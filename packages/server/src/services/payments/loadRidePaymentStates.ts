@@ -4,12 +4,16 @@ import type {
 } from '@evenfare/shared/contract/payments';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
+import { batchServiceCalls } from '../createBatcher.ts';
+import { groupBy } from '../search/collections.ts';
 import { computeCollectedCents } from './ledger.ts';
 import {
   listPaymentEvents,
   type OperationWithMethod,
 } from './listPaymentEvents.ts';
 import { OPERATION_COLUMNS_SQL } from './loadLedger.ts';
+
+const MAX_BATCH_SIZE = 200;
 
 const PAYMENT_STATES_SQL = `
   SELECT ${OPERATION_COLUMNS_SQL},
@@ -50,20 +54,26 @@ function buildPaymentState(
   };
 }
 
+// Batched, because the requests of one group commit all respond at once.
+const loadRowsByRideId = batchServiceCalls(
+  async ({ db }, rideIds: string[]) => {
+    const rows = await db.selectRows<PaymentStateRow>(PAYMENT_STATES_SQL, [
+      rideIds,
+    ]);
+    return groupBy(rows, row => row.rideId);
+  },
+  MAX_BATCH_SIZE
+);
+
 /** Returns an entry for every ride, by ride id, from one statement. */
 export async function loadRidePaymentStates(
-  { db }: ServiceContext,
+  context: ServiceContext,
   rides: Pick<RideAttributes, 'id' | 'timeZone'>[]
 ): Promise<Map<string, RidePaymentState>> {
-  const rowsByRideId = new Map<string, PaymentStateRow[]>(
-    rides.map(ride => [ride.id, []])
+  const rowsByRideId = await loadRowsByRideId(
+    context,
+    rides.map(ride => ride.id)
   );
-  const rows = await db.selectRows<PaymentStateRow>(PAYMENT_STATES_SQL, [
-    [...rowsByRideId.keys()],
-  ]);
-  for (const row of rows) {
-    rowsByRideId.get(row.rideId)?.push(row);
-  }
   return new Map(
     rides.map(({ id, timeZone }) => [
       id,

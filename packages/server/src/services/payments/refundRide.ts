@@ -42,7 +42,7 @@ async function scheduleRefund(
     );
   }
   for (const part of parts) {
-    await appendOperation(context, ride, ledger, part, transaction);
+    appendOperation(ride, ledger, part, context.clock.now());
   }
   await advanceLedger(context, ride, ledger, transaction);
 }

@@ -1,30 +1,24 @@
 import { ApiError } from '@evenfare/shared/contract/errors';
-import type { Transaction } from 'sequelize';
-import type { UserRow } from '../../db/models/accounts/user.ts';
-import type { ServiceContext } from '../context.ts';
+import type { PaymentMethodRow } from '../../db/models/payments/paymentMethod.ts';
 import { createNotFoundError } from '../errors.ts';
 
-const BOOKING_CHECKS_SQL = `
-  SELECT
-    EXISTS (SELECT FROM payments WHERE user_id = $1 AND owing_cents > 0) AS "isOwing",
-    EXISTS (
-      SELECT FROM payment_methods WHERE id = $2 AND user_id = $1 AND deleted_at IS NULL
-    ) AS "isMethodSaved"`;
+export type BookingPaymentMethod = Pick<PaymentMethodRow, 'id' | 'providerRef'>;
 
-/** Returns the id of the method to book with. The caller must hold the user's row lock. */
-export async function resolveBookingPaymentMethod(
-  { db }: ServiceContext,
-  user: Pick<UserRow, 'id' | 'defaultPaymentMethodId'>,
-  requestedMethodId: string | null | undefined,
-  transaction: Transaction
-): Promise<string> {
-  const paymentMethodId = requestedMethodId ?? user.defaultPaymentMethodId;
-  const [checks] = await db.selectRows<{
-    isOwing: boolean;
-    isMethodSaved: boolean;
-  }>(BOOKING_CHECKS_SQL, [user.id, paymentMethodId], transaction);
+export interface BookingPaymentState {
+  isOwing: boolean;
+  /** The requested method, or else the rider's default. */
+  paymentMethodId: string | null;
+  /** null unless that is one of the rider's saved methods. */
+  providerRef: string | null;
+}
 
-  if (checks?.isOwing) {
+/** Returns the method to book with, or throws the reason that the rider can't pay. */
+export function resolveBookingPaymentMethod({
+  isOwing,
+  paymentMethodId,
+  providerRef,
+}: BookingPaymentState): BookingPaymentMethod {
+  if (isOwing) {
     throw new ApiError(
       'payment_owing',
       'Payment failed for an earlier trip. Update your payment method to book again.'
@@ -36,8 +30,8 @@ export async function resolveBookingPaymentMethod(
       'Add a payment method to book.'
     );
   }
-  if (!checks?.isMethodSaved) {
+  if (!providerRef) {
     throw createNotFoundError('payment method');
   }
-  return paymentMethodId;
+  return { id: paymentMethodId, providerRef };
 }

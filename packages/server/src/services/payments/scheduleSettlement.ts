@@ -1,23 +1,49 @@
+import assert from 'node:assert/strict';
 import type { Transaction } from 'sequelize';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
-import { advanceLedger } from './advanceLedger.ts';
+import { advanceLedger, type LedgerRide } from './advanceLedger.ts';
+import {
+  MIN_RETRY_DELAY_S,
+  type ClaimedOperation,
+} from './claimNextOperation.ts';
+import type { Ledger } from './ledger.ts';
 import { loadLedger } from './loadLedger.ts';
+import type { BookingPaymentMethod } from './resolveBookingPaymentMethod.ts';
 
-/** Stores the first hold of a ride inserted in `transaction`, whose ledger is empty. */
+/**
+ * Stores and claims the first hold of a ride inserted in `transaction`. The
+ * caller sends it after the commit.
+ */
 export async function scheduleAuthorization(
   context: ServiceContext,
-  ride: RideAttributes,
+  ride: LedgerRide,
+  method: BookingPaymentMethod,
   transaction: Transaction
-): Promise<void> {
-  const ledger = {
+): Promise<ClaimedOperation> {
+  const ledger: Ledger = {
     operations: [],
-    activeMethodId: ride.paymentMethodId,
+    activeMethodId: method.id,
     retryMethodId: null,
     writtenOffAt: null,
-    storedOwingCents: null,
+    paymentId: null,
+    storedOwingCents: 0,
+    storedOperationCount: 0,
   };
-  await advanceLedger(context, ride, ledger, transaction);
+  await advanceLedger(context, ride, ledger, transaction, {
+    leaseS: MIN_RETRY_DELAY_S,
+  });
+  const [operation] = ledger.operations;
+  assert(operation, `No authorization was planned for ride ${ride.id}`);
+  return {
+    key: operation.id,
+    kind: operation.kind,
+    amountCents: operation.amountCents,
+    currency: ride.currency,
+    rideId: ride.id,
+    customerId: ride.userId,
+    targetRef: method.providerRef,
+  };
 }
 
 /**

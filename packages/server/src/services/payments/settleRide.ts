@@ -4,23 +4,32 @@ import pTimeout from 'p-timeout';
 import type { RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { REQUEST_PAYMENT_TIMEOUT_MS } from './callProvider.ts';
+import {
+  claimNextOperation,
+  type ClaimedOperation,
+} from './claimNextOperation.ts';
 import { recordOutcome } from './recordOutcome.ts';
-import { sendNextOperation } from './sendNextOperation.ts';
+import { sendOperation } from './sendOperation.ts';
 
 async function settleRide(
   context: ServiceContext,
-  rideId: string
+  rideId: string,
+  claimedOperation?: ClaimedOperation
 ): Promise<RideRow | undefined> {
-  const attempt = await sendNextOperation(context, rideId);
-  if (!attempt || attempt.outcome.status === 'unknown') {
+  const operation =
+    claimedOperation ?? (await claimNextOperation(context, rideId));
+  if (!operation) {
     return undefined;
   }
-  const { ride, hasPendingOperation } = await recordOutcome(
-    context,
+  const outcome = await sendOperation(context, operation);
+  if (outcome.status === 'unknown') {
+    return undefined;
+  }
+  const { ride, hasPendingOperation } = await recordOutcome(context, {
     rideId,
-    attempt.operationId,
-    attempt.outcome
-  );
+    operationId: operation.key,
+    outcome,
+  });
   return hasPendingOperation ? settleRide(context, rideId) : ride;
 }
 
@@ -32,12 +41,15 @@ async function settleRide(
 export async function settleRideWithin(
   context: ServiceContext,
   rideId: string,
-  timeoutMs: number
+  timeoutMs: number,
+  claimedOperation?: ClaimedOperation
 ): Promise<RideRow | undefined> {
-  const settlement = settleRide(context, rideId).catch((error: unknown) => {
-    context.logger.error({ err: error, rideId }, 'Settlement failed');
-    return undefined;
-  });
+  const settlement = settleRide(context, rideId, claimedOperation).catch(
+    (error: unknown) => {
+      context.logger.error({ err: error, rideId }, 'Settlement failed');
+      return undefined;
+    }
+  );
   return pTimeout(settlement, { milliseconds: timeoutMs, message: false });
 }
 

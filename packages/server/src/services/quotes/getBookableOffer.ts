@@ -6,20 +6,16 @@ import {
 import type { Transaction } from 'sequelize';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
 import type {
-  QuoteRow,
+  QuoteAttributes,
   StoredQuoteOption,
 } from '../../db/models/rides/quote.ts';
 import { listAreas, listOfferedClasses } from '../areas/catalog.ts';
 import type { ServiceContext } from '../context.ts';
-import {
-  assertQuoteNotExpired,
-  getOwnQuote,
-  getQuoteOption,
-} from './storedQuotes.ts';
+import { assertQuoteNotExpired, getQuoteOption } from './storedQuotes.ts';
 
 /** One vehicle class of a quote. */
 export interface Offer {
-  quote: QuoteRow;
+  quote: QuoteAttributes;
   option: StoredQuoteOption;
   area: ServiceArea;
 }
@@ -27,11 +23,10 @@ export interface Offer {
 /** Throws unless the quote is valid, and its areas and class are still active. */
 export async function getBookableOffer(
   context: ServiceContext,
-  choice: { userId: string; quoteId: string; vehicleClassId: string },
+  quote: QuoteAttributes,
+  vehicleClassId: string,
   transaction: Transaction
 ): Promise<Offer> {
-  const { userId, quoteId, vehicleClassId } = choice;
-  const quote = await getOwnQuote(context, userId, quoteId, transaction);
   if (quote.rideId) {
     throw new ApiError(
       'invalid_state',

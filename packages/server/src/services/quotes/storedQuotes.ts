@@ -3,6 +3,7 @@ import { ApiError } from '@evenfare/shared/contract/errors';
 import { addSeconds } from '@evenfare/shared/rules/instant';
 import { Op, type Transaction } from 'sequelize';
 import type {
+  QuoteAttributes,
   QuoteRow,
   StoredQuoteOption,
 } from '../../db/models/rides/quote.ts';
@@ -28,7 +29,7 @@ export function getOwnQuote(
   });
 }
 
-export function assertQuoteNotExpired(quote: QuoteRow, now: Date): void {
+export function assertQuoteNotExpired(quote: QuoteAttributes, now: Date): void {
   if (now > quote.expiresAt) {
     throw new ApiError(
       'quote_expired',
@@ -38,7 +39,7 @@ export function assertQuoteNotExpired(quote: QuoteRow, now: Date): void {
 }
 
 export function getQuoteOption(
-  quote: QuoteRow,
+  quote: QuoteAttributes,
   vehicleClassId: string
 ): StoredQuoteOption {
   const option = quote.options.find(

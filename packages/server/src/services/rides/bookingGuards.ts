@@ -2,12 +2,10 @@
 import { ApiError } from '@evenfare/shared/contract/errors';
 import { isOpenStatus } from '@evenfare/shared/rules/rideTransitions';
 import type { UserRow } from '../../db/models/accounts/user.ts';
-import type { QuoteRow } from '../../db/models/rides/quote.ts';
-import type { RideAttributes } from '../../db/models/rides/ride.ts';
+import type { QuoteAttributes } from '../../db/models/rides/quote.ts';
+import type { RelatedRide } from './loadBookingState.ts';
 
 const MAX_SCHEDULED_RIDE_COUNT = 5;
-
-type ExistingRide = Pick<RideAttributes, 'status' | 'scheduledFor' | 'quoteId'>;
 
 export function assertCanBook(user: UserRow): void {
   if (user.status === 'blocked') {
@@ -23,11 +21,11 @@ export function assertCanBook(user: UserRow): void {
 
 /** A ride counts by how it was booked, whatever its status, until it finishes. */
 export function assertWithinRideLimit(
-  rides: ExistingRide[],
-  quote: QuoteRow
+  rides: RelatedRide[],
+  quote: QuoteAttributes
 ): void {
   const openRides = rides.filter(ride => isOpenStatus(ride.status));
-  const scheduledCount = openRides.filter(ride => ride.scheduledFor).length;
+  const scheduledCount = openRides.filter(ride => ride.isScheduled).length;
   const hasRideNow = openRides.length > scheduledCount;
 
   if (quote.scheduledFor && scheduledCount >= MAX_SCHEDULED_RIDE_COUNT) {
@@ -45,8 +43,8 @@ export function assertWithinRideLimit(
 }
 
 export function assertQuoteUnspent(
-  rides: ExistingRide[],
-  quote: QuoteRow
+  rides: RelatedRide[],
+  quote: QuoteAttributes
 ): void {
   if (rides.some(ride => ride.quoteId === quote.id)) {
     throw new ApiError(

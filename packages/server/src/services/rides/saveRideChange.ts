@@ -1,4 +1,5 @@
 import type { Transaction } from 'sequelize';
+import { updateRow } from '../../db/batching/batchedWrites.ts';
 import type { RideAttributes, RideRow } from '../../db/models/rides/ride.ts';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
@@ -6,6 +7,13 @@ import { getNextDeadlineAt } from './deadlines.ts';
 
 /** The status is excluded: only `transitionRide` changes it. */
 export type RideChange = Partial<Omit<RideAttributes, 'status'>>;
+
+/** Returns the attributes set since the last save, and marks them as saved. */
+function takeUnsavedValues(ride: RideRow): Partial<RideAttributes> {
+  const names = (ride.changed() || []) as (keyof RideAttributes)[];
+  names.forEach(name => ride.changed(name, false));
+  return Object.fromEntries(names.map(name => [name, ride[name]]));
+}
 
 /** Saves a locked ride with a new version, and announces it to subscribers. */
 export async function saveRideChange(
@@ -17,7 +25,13 @@ export async function saveRideChange(
   ride.set(change);
   ride.version += 1;
   ride.nextDeadlineAt = getNextDeadlineAt(ride);
-  // The model has no validators, but Sequelize would still visit every column.
-  await ride.save({ transaction, validate: false });
-  await publishChange(db, { kind: 'ride', rideId: ride.id }, transaction);
+  await Promise.all([
+    updateRow(
+      db,
+      db.Ride,
+      { id: ride.id, ...takeUnsavedValues(ride) },
+      transaction
+    ),
+    publishChange(db, { kind: 'ride', rideId: ride.id }, transaction),
+  ]);
 }

@@ -1,5 +1,6 @@
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
+import type { ClaimedOperation } from '../payments/claimNextOperation.ts';
 import { settleRideWithin } from '../payments/settleRide.ts';
 import { getOwnRide, type OwnRideKey } from './findRides.ts';
 
@@ -9,12 +10,14 @@ const SETTLEMENT_TIMEOUT_MS = 4000;
 /** Call after commit, so that the response normally shows the settled payment. */
 export async function settleAndReloadRide(
   context: ServiceContext,
-  ride: OwnRideKey
+  ride: OwnRideKey,
+  claimedOperation?: ClaimedOperation
 ): Promise<RideAttributes> {
   const settledRide = await settleRideWithin(
     context,
     ride.id,
-    SETTLEMENT_TIMEOUT_MS
+    SETTLEMENT_TIMEOUT_MS,
+    claimedOperation
   );
   return settledRide ?? getOwnRide(context, ride);
 }

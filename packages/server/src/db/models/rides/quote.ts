@@ -1,7 +1,12 @@
 import type { Route, Trip } from '@evenfare/shared/contract/places';
 import type { QuoteOption } from '@evenfare/shared/contract/quotes';
 import type { BodyStyle, Rates } from '@evenfare/shared/contract/vehicles';
-import { DataTypes, type CreationOptional, type Sequelize } from 'sequelize';
+import {
+  DataTypes,
+  type CreationOptional,
+  type InferAttributes,
+  type Sequelize,
+} from 'sequelize';
 import { createUuidKeyColumn, type TableRow } from '../columns.ts';
 
 export interface StoredQuoteOption extends QuoteOption {
@@ -24,6 +29,8 @@ export interface QuoteRow extends TableRow<QuoteRow> {
   tripRevision: number | null;
   expiresAt: Date;
 }
+
+export type QuoteAttributes = InferAttributes<QuoteRow>;
 
 export function defineQuoteModel(sequelize: Sequelize) {
   return sequelize.define<QuoteRow>('Quote', {
