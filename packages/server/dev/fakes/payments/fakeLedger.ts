@@ -63,6 +63,7 @@ export async function createFakeLedger(store: pg.Pool) {
       expiresAt: Date;
       callCount: number;
     }>({
+      name: `fake-payment-${request.op}`,
       text: `
         INSERT INTO fakes.payment_requests AS request
           (key, op, ref, target_ref, customer_id, ride_id, amount_cents, expires_at, succeeded)

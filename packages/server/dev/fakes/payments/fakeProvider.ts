@@ -35,7 +35,8 @@ export function createFakeProvider(
       ...request,
       op,
       ref: providerRef,
-      targetRef,
+      // Many saves share a token. Stored as targets, they would skew the planner's statistics.
+      targetRef: op === 'save' ? null : targetRef,
       isAllowedByCard: !card.declinedOperations.some(name => name === op),
       now,
       expiresAt: new Date(now.getTime() + card.holdDurationS * 1000),
