@@ -1,13 +1,13 @@
-// Applies an action to many rides, in small batches that servers share. A ride
+// Applies an action to many rides, in batches that servers share. A ride
 // that fails or stays locked is skipped, so it delays no other.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Op, type Transaction, type WhereAttributeHash } from 'sequelize';
 import type { RideAttributes, RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 
-// Rides in a batch share one SELECT and one commit, and stay locked until it.
-const BATCH_SIZE = 10;
-const WORKER_COUNT = 4;
+// Rides in a batch share their statements and one commit, and stay locked until it.
+const BATCH_SIZE = 50;
+const WORKER_COUNT = 2;
 const MAX_PASS_COUNT = 10;
 const PASS_DELAY_MS = 50;
 
@@ -24,36 +24,69 @@ function buildPendingFilter({ filter, failedIds }: Sweep): RideFilter {
   return { ...filter, id: { [Op.notIn]: failedIds } };
 }
 
-/** Returns false when every pending ride is handled or locked. */
-async function processNextBatch(
-  { db, logger }: ServiceContext,
-  sweep: Sweep
-): Promise<boolean> {
-  let rideId: string | undefined;
+/** Returns the ids of the rides that it locked, and the error that rolled them back. */
+async function applyToBatch(
+  { db }: ServiceContext,
+  where: RideFilter,
+  action: RideAction
+): Promise<{ rideIds: string[]; error?: unknown }> {
+  let rideIds: string[] = [];
   try {
     await db.sequelize.transaction(async transaction => {
       const rides = await db.Ride.findAll({
-        where: buildPendingFilter(sweep),
+        where,
         order: ['nextDeadlineAt'],
         limit: BATCH_SIZE,
         lock: transaction.LOCK.NO_KEY_UPDATE,
         skipLocked: true,
         transaction,
       });
-      for (const ride of rides) {
-        rideId = ride.id;
-        await sweep.action(ride, transaction);
-      }
+      rideIds = rides.map(ride => ride.id);
+      await Promise.all(rides.map(ride => action(ride, transaction)));
     });
+    return { rideIds };
   } catch (error) {
-    if (rideId === undefined) {
+    if (rideIds.length === 0) {
       throw error;
     }
-    // The batch is rolled back, and the next one takes its other rides again.
-    sweep.failedIds.push(rideId);
-    logger.error({ err: error, rideId }, 'Ride sweep action failed');
+    return { rideIds, error };
   }
-  return rideId !== undefined;
+}
+
+/** Retries a failed batch one ride at a time, to find the rides that fail. */
+async function retrySeparately(
+  context: ServiceContext,
+  { filter, action, failedIds }: Sweep,
+  rideIds: string[]
+): Promise<void> {
+  for (const rideId of rideIds) {
+    const { error } = await applyToBatch(
+      context,
+      { ...filter, id: rideId },
+      action
+    );
+    if (error) {
+      failedIds.push(rideId);
+      context.logger.error({ err: error, rideId }, 'Ride sweep action failed');
+    }
+  }
+}
+
+/** Returns false when every pending ride is handled or locked. */
+async function processNextBatch(
+  context: ServiceContext,
+  sweep: Sweep
+): Promise<boolean> {
+  const { rideIds, error } = await applyToBatch(
+    context,
+    buildPendingFilter(sweep),
+    sweep.action
+  );
+  if (error) {
+    context.logger.warn({ err: error }, 'Ride sweep batch was rolled back');
+    await retrySeparately(context, sweep, rideIds);
+  }
+  return rideIds.length > 0;
 }
 
 async function runWorker(context: ServiceContext, sweep: Sweep): Promise<void> {
