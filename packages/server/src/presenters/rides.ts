@@ -9,19 +9,21 @@ import {
   getEditableUntil,
   getFreeWaitUntil,
 } from '@evenfare/shared/rules/schedule';
-import type { RideAttributes } from '../db/models/rides/ride.ts';
 import type { RideLocationRow } from '../db/models/rides/rideLocation.ts';
 import { getUtcOffsetMin } from '../services/areas/utcOffsets.ts';
 import type { ServiceContext } from '../services/context.ts';
 import { loadRidePaymentStates } from '../services/payments/loadRidePaymentStates.ts';
-import { findRidesByIds } from '../services/rides/findRides.ts';
+import {
+  findRidesByIds,
+  type ListedRide,
+} from '../services/rides/findRides.ts';
 import { loadCurrentLocations } from '../services/rides/loadCurrentLocations.ts';
 
 function presentInstant(instant: Date | null): string | null {
   return instant?.toISOString() ?? null;
 }
 
-function presentTimes(ride: RideAttributes) {
+function presentTimes(ride: ListedRide) {
   const { status, scheduledFor, arrivedAt } = ride;
   return {
     utcOffsetMin: getUtcOffsetMin(
@@ -53,7 +55,7 @@ function presentLocation(location: RideLocationRow): Ride['location'] {
   return { rideId, lat, lon, heading, etaS, at: at.toISOString() };
 }
 
-function presentRating(ride: RideAttributes): Ride['rating'] {
+function presentRating(ride: ListedRide): Ride['rating'] {
   return ride.ratingStars === null
     ? null
     : { rideId: ride.id, stars: ride.ratingStars, comment: ride.ratingComment };
@@ -61,7 +63,7 @@ function presentRating(ride: RideAttributes): Ride['rating'] {
 
 function buildRideView(
   { clock, settings }: ServiceContext,
-  ride: RideAttributes,
+  ride: ListedRide,
   paymentState: RidePaymentState,
   location: RideLocationRow | undefined
 ): Ride {
@@ -120,7 +122,7 @@ function buildRideView(
 /** Keeps the order of `rides`. Call it outside any transaction. */
 export async function presentRides(
   context: ServiceContext,
-  rides: RideAttributes[]
+  rides: ListedRide[]
 ): Promise<Ride[]> {
   if (rides.length === 0) {
     return [];
@@ -138,7 +140,7 @@ export async function presentRides(
 
 export async function presentRide(
   context: ServiceContext,
-  ride: RideAttributes
+  ride: ListedRide
 ): Promise<Ride> {
   const [view] = await presentRides(context, [ride]);
   assert(view);

@@ -38,11 +38,15 @@ export function sumAmountCents(items: { amountCents: number }[]): number {
 }
 
 /** Whether the operation takes money from the rider. */
-export function isCollection({ kind }: PaymentOperation): boolean {
+export function isCollection({
+  kind,
+}: Pick<PaymentOperation, 'kind'>): boolean {
   return kind === 'capture' || kind === 'charge';
 }
 
-export function hasSucceeded({ status }: PaymentOperation): boolean {
+export function hasSucceeded({
+  status,
+}: Pick<PaymentOperation, 'status'>): boolean {
   return status === 'succeeded';
 }
 
@@ -58,10 +62,9 @@ export function getOperationTime(operation: PaymentOperation): Date {
   return operation.resolvedAt ?? operation.createdAt;
 }
 
-export function findParent(
-  operations: PaymentOperation[],
-  child: PaymentOperation
-): PaymentOperation | undefined {
+export function findParent<
+  Operation extends Pick<PaymentOperation, 'id' | 'parentId'>,
+>(operations: Operation[], child: Operation): Operation | undefined {
   return operations.find(operation => operation.id === child.parentId);
 }
 
@@ -88,7 +91,9 @@ export function listOpenHolds(
   );
 }
 
-export function computeCollectedCents(operations: PaymentOperation[]): number {
+export function computeCollectedCents(
+  operations: Pick<PaymentOperation, 'kind' | 'status' | 'amountCents'>[]
+): number {
   return sumAmountCents(operations.filter(isCollection).filter(hasSucceeded));
 }
 

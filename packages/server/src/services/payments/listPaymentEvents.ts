@@ -1,17 +1,16 @@
 // Converts a ride's operations into the money timeline that its rider sees.
+import assert from 'node:assert/strict';
 import type {
   PaymentEvent,
   PaymentMethodSummary,
 } from '@evenfare/shared/contract/payments';
 import { getUtcOffsetMin } from '../areas/utcOffsets.ts';
-import {
-  findParent,
-  getOperationTime,
-  hasSucceeded,
-  type PaymentOperation,
-} from './ledger.ts';
+import { findParent, hasSucceeded, type PaymentOperation } from './ledger.ts';
 
-export type OperationWithMethod = PaymentOperation & {
+export type OperationWithMethod = Pick<
+  PaymentOperation,
+  'id' | 'parentId' | 'kind' | 'status' | 'amountCents' | 'resolvedAt'
+> & {
   paymentMethod: PaymentMethodSummary | null;
 };
 
@@ -28,12 +27,13 @@ export function listPaymentEvents(
   timeZone: string
 ): PaymentEvent[] {
   return operations.filter(hasSucceeded).flatMap(operation => {
-    const instant = getOperationTime(operation);
+    const { resolvedAt } = operation;
+    assert(resolvedAt, 'A succeeded operation has no resolvedAt');
     const event: PaymentEvent = {
       kind: EVENT_KIND_BY_OPERATION_KIND[operation.kind],
       amountCents: operation.amountCents,
-      at: instant.toISOString(),
-      utcOffsetMin: getUtcOffsetMin(timeZone, instant),
+      at: resolvedAt.toISOString(),
+      utcOffsetMin: getUtcOffsetMin(timeZone, resolvedAt),
       paymentMethod: operation.paymentMethod,
       isFromHold: operation.kind === 'capture',
     };

@@ -5,20 +5,17 @@ import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import type { Ledger, PaymentOperation } from './ledger.ts';
 
-/** Selects a PaymentOperation from a table aliased as `operation`. */
-export const OPERATION_COLUMNS_SQL = `
-  operation.id, operation.ride_id AS "rideId", operation.sequence,
-  operation.kind, operation.status, operation.amount_cents AS "amountCents",
-  operation.payment_method_id AS "paymentMethodId",
-  operation.parent_id AS "parentId", operation.refund_id AS "refundId",
-  operation.provider_ref AS "providerRef", operation.expires_at AS "expiresAt",
-  operation.created_at AS "createdAt", operation.resolved_at AS "resolvedAt"`;
-
 // LIMIT and ORDER BY force index lookups for each input, where a join could scan the table.
 const selectLedgerRows = createBatchedQuery<
   Omit<Ledger, 'operations'> & PaymentOperation
 >(`
-  SELECT input.ordinality, ${OPERATION_COLUMNS_SQL},
+  SELECT input.ordinality,
+    operation.id, operation.ride_id AS "rideId", operation.sequence,
+    operation.kind, operation.status, operation.amount_cents AS "amountCents",
+    operation.payment_method_id AS "paymentMethodId",
+    operation.parent_id AS "parentId", operation.refund_id AS "refundId",
+    operation.provider_ref AS "providerRef", operation.expires_at AS "expiresAt",
+    operation.created_at AS "createdAt", operation.resolved_at AS "resolvedAt",
     coalesce(
       (SELECT id FROM payment_methods WHERE id = input.method_id AND deleted_at IS NULL),
       (SELECT default_payment_method_id FROM users WHERE id = payment.user_id)

@@ -11,24 +11,28 @@ import {
   listPaymentEvents,
   type OperationWithMethod,
 } from './listPaymentEvents.ts';
-import { OPERATION_COLUMNS_SQL } from './loadLedger.ts';
 
 const MAX_BATCH_SIZE = 200;
 
+// The subquery's ORDER BY forces an index lookup for each ride, where a join could scan the table.
 const PAYMENT_STATES_SQL = `
-  SELECT ${OPERATION_COLUMNS_SQL},
+  SELECT payment.ride_id AS "rideId", operation.id, operation.parent_id AS "parentId",
+    operation.kind, operation.status, operation.amount_cents AS "amountCents",
+    operation.resolved_at AS "resolvedAt",
     payment.status AS "paymentStatus", payment.amount_cents AS "paymentCents",
     payment.owing_cents AS "owingCents", payment.is_hold_failed AS "isHoldFailed",
     (
       SELECT json_build_object('kind', kind, 'brand', brand, 'last4', last4)
       FROM payment_methods WHERE id = operation.payment_method_id
     ) AS "paymentMethod"
-  FROM payments payment
-  JOIN payment_operations operation USING (ride_id)
+  FROM payments payment, LATERAL (
+    SELECT * FROM payment_operations WHERE ride_id = payment.ride_id ORDER BY sequence
+  ) operation
   WHERE payment.ride_id = ANY($1)
   ORDER BY operation.sequence`;
 
 interface PaymentStateRow extends OperationWithMethod {
+  rideId: string;
   paymentStatus: PaymentStatus | null;
   paymentCents: number;
   owingCents: number;
@@ -54,26 +58,26 @@ function buildPaymentState(
   };
 }
 
-// Batched, because the requests of one group commit all respond at once.
-const loadRowsByRideId = batchServiceCalls(
-  async ({ db }, rideIds: string[]) => {
-    const rows = await db.selectRows<PaymentStateRow>(PAYMENT_STATES_SQL, [
-      rideIds,
-    ]);
-    return groupBy(rows, row => row.rideId);
-  },
-  MAX_BATCH_SIZE
-);
+async function loadRows({ db }: ServiceContext, rideIds: string[]) {
+  const rows = await db.selectRows<PaymentStateRow>(PAYMENT_STATES_SQL, [
+    rideIds,
+  ]);
+  return groupBy(rows, row => row.rideId);
+}
+
+// The requests of one group commit all respond at once, each with a single ride.
+const loadRowsInBatch = batchServiceCalls(loadRows, MAX_BATCH_SIZE);
 
 /** Returns an entry for every ride, by ride id, from one statement. */
 export async function loadRidePaymentStates(
   context: ServiceContext,
   rides: Pick<RideAttributes, 'id' | 'timeZone'>[]
 ): Promise<Map<string, RidePaymentState>> {
-  const rowsByRideId = await loadRowsByRideId(
-    context,
-    rides.map(ride => ride.id)
-  );
+  const rideIds = rides.map(ride => ride.id);
+  const rowsByRideId =
+    rideIds.length === 1
+      ? await loadRowsInBatch(context, rideIds)
+      : await loadRows(context, rideIds);
   return new Map(
     rides.map(({ id, timeZone }) => [
       id,

@@ -11,6 +11,7 @@ import {
   summarizeRideCharges,
 } from '@evenfare/shared/rules/rideCharges';
 import { stringify } from 'csv-stringify/sync';
+import pMap from 'p-map';
 import { fn, Op, where } from 'sequelize';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import { getUtcOffsetMin } from '../areas/utcOffsets.ts';
@@ -21,7 +22,26 @@ import { TRIP_INSTANT_COLUMN } from '../rides/tripInstantColumn.ts';
 import { buildReceiptNumber } from './receiptNumber.ts';
 
 const DAY_S = 86_400;
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
+// PostgreSQL reads the next batch while this process converts the current one.
+const BATCH_CONCURRENCY = 2;
+
+const EXPORTED_ATTRIBUTES = [
+  'id',
+  'status',
+  'timeZone',
+  'createdAt',
+  'scheduledFor',
+  'startedAt',
+  'pickup',
+  'stops',
+  'destination',
+  'memo',
+  'currency',
+  'finalFareCents',
+] as const;
+
+type ExportedRide = Pick<RideAttributes, (typeof EXPORTED_ATTRIBUTES)[number]>;
 
 const COLUMNS = [
   'Date',
@@ -44,7 +64,7 @@ interface DateRange {
   to: string;
 }
 
-function getLocalStart(ride: RideAttributes) {
+function getLocalStart(ride: ExportedRide) {
   const instant = getTripInstant(ride);
   const utcOffsetMin = getUtcOffsetMin(ride.timeZone, instant);
   return {
@@ -58,13 +78,13 @@ function findRidesNear(
   { db }: ServiceContext,
   userId: string,
   { from, to }: DateRange
-): Promise<RideAttributes[]> {
+): Promise<ExportedRide[]> {
   const epochRange = [
     Date.parse(from) / 1000 - DAY_S,
     Date.parse(to) / 1000 + 2 * DAY_S,
   ];
   return db.Ride.findAll({
-    attributes: { exclude: ['routePolyline', 'driver', 'rates', 'fareLines'] },
+    attributes: [...EXPORTED_ATTRIBUTES],
     where: {
       userId,
       [Op.or]: [{ status: 'completed' }, { finalFareCents: { [Op.gt]: 0 } }],
@@ -78,13 +98,13 @@ function findRidesNear(
 }
 
 function buildRecord(
-  ride: RideAttributes,
+  ride: ExportedRide,
   paymentState: RidePaymentState
 ): ExportRecord {
   const { date, time } = getLocalStart(ride);
   const charges = summarizeRideCharges({
-    ...paymentState,
     finalFareCents: ride.finalFareCents,
+    ...paymentState,
   });
   return {
     Date: date,
@@ -103,22 +123,24 @@ function buildRecord(
   };
 }
 
-/** Works in batches, so that a long history does not block the event loop. */
 async function buildRecords(
   context: ServiceContext,
-  rides: RideAttributes[]
+  rides: ExportedRide[]
 ): Promise<ExportRecord[]> {
-  const records: ExportRecord[] = [];
-  for (let offset = 0; offset < rides.length; offset += BATCH_SIZE) {
-    const batch = rides.slice(offset, offset + BATCH_SIZE);
-    const paymentStates = await loadRidePaymentStates(context, batch);
-    for (const ride of batch) {
-      const paymentState = paymentStates.get(ride.id);
-      assert(paymentState, `No payment state was loaded for ride ${ride.id}`);
-      records.push(buildRecord(ride, paymentState));
-    }
-  }
-  return records;
+  const paymentStates = await loadRidePaymentStates(context, rides);
+  return rides.map(ride => {
+    const paymentState = paymentStates.get(ride.id);
+    assert(paymentState, `No payment state was loaded for ride ${ride.id}`);
+    return buildRecord(ride, paymentState);
+  });
+}
+
+/** Batches keep a long history from blocking the event loop. */
+function splitIntoBatches(rides: ExportedRide[]): ExportedRide[][] {
+  return Array.from(
+    { length: Math.ceil(rides.length / BATCH_SIZE) },
+    (_, index) => rides.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)
+  );
 }
 
 /** `from` and `to` are inclusive dates in each pickup's zone. */
@@ -134,10 +156,14 @@ export async function exportRidesCsv(
     );
   }
   const rides = await findRidesNear(context, userId, { from, to });
-  const records = await buildRecords(context, rides);
-  const recordsInRange = records.filter(
-    record => record.Date >= from && record.Date <= to
+  const recordBatches = await pMap(
+    splitIntoBatches(rides),
+    batch => buildRecords(context, batch),
+    { concurrency: BATCH_CONCURRENCY }
   );
+  const recordsInRange = recordBatches
+    .flat()
+    .filter(record => record.Date >= from && record.Date <= to);
 
   return stringify(recordsInRange, {
     columns: COLUMNS,

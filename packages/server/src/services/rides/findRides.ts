@@ -31,6 +31,24 @@ const SORT_KEY_BY_ORDER = {
   },
 };
 
+// No response shows these, and decoding them would slow every page.
+const UNLISTED_ATTRIBUTES = [
+  'sequence',
+  'quoteId',
+  'idempotencyKey',
+  'requestHash',
+  'confirmedAt',
+  'promisedArrivalAt',
+  'nextDeadlineAt',
+  'driverSeenAt',
+  'rates',
+] as const;
+
+export type ListedRide = Omit<
+  RideAttributes,
+  (typeof UNLISTED_ATTRIBUTES)[number]
+>;
+
 interface PageQuery {
   order?: keyof typeof SORT_KEY_BY_ORDER;
   cursor?: string;
@@ -40,7 +58,7 @@ interface PageQuery {
 export type OwnRideKey = Pick<RideAttributes, 'id' | 'userId'>;
 
 interface RidePage {
-  rides: RideAttributes[];
+  rides: ListedRide[];
   nextCursor: string | null;
 }
 
@@ -82,6 +100,7 @@ async function loadPage(
     ? Sequelize.where(fn('ROW', ...columns), Op.lt, fn('ROW', ...lastValues))
     : {};
   const rows = await context.db.Ride.findAll({
+    attributes: { exclude: [...UNLISTED_ATTRIBUTES] },
     where: { [Op.and]: [filter, cursorFilter] },
     order: columns.map(column => [column, 'DESC']),
     limit: pageSize + 1,

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../context.ts';
 /** Returns, by ride id, the latest position of each open ride's current driver. */
 export async function loadCurrentLocations(
   { db }: ServiceContext,
-  rides: RideAttributes[]
+  rides: Pick<RideAttributes, 'id' | 'status' | 'driverId'>[]
 ): Promise<Map<string, RideLocationRow>> {
   const driverIdByRideId = new Map(
     rides
