@@ -1,8 +1,10 @@
 // What a finished ride cost, for History, the receipt and the expense export.
-import type { PaymentEvent, RidePaymentState } from '../contract/payments.ts';
+import type { PaymentEvent } from '../contract/payments.ts';
 import type { Ride } from '../contract/ride.ts';
 
-type ChargedRide = RidePaymentState & Pick<Ride, 'finalFareCents'>;
+interface ChargedRide extends Pick<Ride, 'payment' | 'finalFareCents'> {
+  paymentEvents: Pick<PaymentEvent, 'kind' | 'amountCents'>[];
+}
 
 export type ChargeStatus =
   | 'not_charged'
@@ -23,7 +25,7 @@ export interface RideCharges {
 }
 
 function sumEventCents(
-  events: PaymentEvent[],
+  events: ChargedRide['paymentEvents'],
   kind: PaymentEvent['kind']
 ): number {
   return events

@@ -14,7 +14,7 @@ export type OperationWithMethod = Pick<
   paymentMethod: PaymentMethodSummary | null;
 };
 
-const EVENT_KIND_BY_OPERATION_KIND = {
+export const EVENT_KIND_BY_OPERATION_KIND = {
   authorize: 'held',
   capture: 'charged',
   release: 'released',

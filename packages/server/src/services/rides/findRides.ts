@@ -2,11 +2,18 @@
 import { uuidSchema } from '@evenfare/shared/contract/primitives';
 import type { RideStatus } from '@evenfare/shared/contract/ride';
 import { getTripInstant } from '@evenfare/shared/rules/rideCharges';
-import { col, fn, Op, Sequelize, type WhereAttributeHash } from 'sequelize';
+import {
+  col,
+  fn,
+  literal,
+  Op,
+  Sequelize,
+  type WhereAttributeHash,
+} from 'sequelize';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { createInvalidFieldError, createNotFoundError } from '../errors.ts';
-import { TRIP_INSTANT_COLUMN } from './tripInstantColumn.ts';
+import { TRIP_INSTANT_SQL } from './tripInstantSql.ts';
 
 const RIDER_PAGE_SIZE = 20;
 const OPS_PAGE_SIZE = 50;
@@ -26,7 +33,7 @@ const SORT_KEY_BY_ORDER = {
     getValues: (ride: RideAttributes) => [ride.sequence],
   },
   trip: {
-    columns: [TRIP_INSTANT_COLUMN, col('sequence')],
+    columns: [literal(TRIP_INSTANT_SQL), col('sequence')],
     getValues: (ride: RideAttributes) => [getTripInstant(ride), ride.sequence],
   },
 };

@@ -1,0 +1,3 @@
+/** The SQL form of `getTripInstant`. */
+export const TRIP_INSTANT_SQL =
+  'coalesce(started_at, scheduled_for, created_at)';
