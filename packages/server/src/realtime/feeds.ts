@@ -10,6 +10,7 @@ import { loadChangeFrames } from './loadChangeFrames.ts';
 import { retryWhileUnavailable } from './retryWhileUnavailable.ts';
 import { RideFeed } from './rideFeed.ts';
 import { RiderFeed } from './riderFeed.ts';
+import { shareLoad } from './shareLoad.ts';
 
 const MAX_OPS_BATCH_SIZE = 200;
 
@@ -40,12 +41,12 @@ export function createFeeds(context: ServiceContext) {
           loadChangeFrames(context, change)
         );
         break;
-      case 'message':
-        riders.sendFrames(change.userId, () =>
-          loadChangeFrames(context, change)
-        );
-        void ops.sendFrames(() => loadChangeFrames(context, change));
+      case 'message': {
+        const loadFrames = shareLoad(() => loadChangeFrames(context, change));
+        riders.sendFrames(change.userId, loadFrames);
+        void ops.sendFrames(loadFrames);
         break;
+      }
       case 'ticket':
         void ops.sendFrames(() => loadChangeFrames(context, change));
         break;

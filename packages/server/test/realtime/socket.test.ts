@@ -94,6 +94,25 @@ describe('frames from another server', () => {
     expect((await client.waitForFrame('message')).message.body).toBe('Hi');
   });
 
+  test('a message is loaded once for its rider and operations', async () => {
+    const rider = await server.createRider();
+    const clients = [
+      await openRiderSocket(peer, rider),
+      await openOpsSocket(peer),
+    ];
+    const { body: ticket } = await rider.api
+      .post('/tickets')
+      .send({ kind: 'chat' });
+    const findMessage = vi.spyOn(peer.context.db.Message, 'findOne');
+
+    await rider.api
+      .post(`/tickets/${ticket.id}/messages`)
+      .send({ id: 'first', body: 'Hi' });
+    await Promise.all(clients.map(client => client.waitForFrame('message')));
+
+    expect(findMessage).toHaveBeenCalledOnce();
+  });
+
   test('signing out closes the session’s sockets', async () => {
     const rider = await server.createRider();
     const client = await openRiderSocket(peer, rider);
