@@ -1,7 +1,9 @@
 import type { Model, ModelStatic, Transaction } from 'sequelize';
 import type { Database } from './database.ts';
 
-const LOCK_TIMEOUT_MS = 250;
+// Above a slow commit, and below PostgreSQL's deadlock_timeout, which could abort
+// the other transaction.
+const LOCK_TIMEOUT_MS = 750;
 
 /**
  * Locks and returns the rows in `ids` that no other transaction has locked.
