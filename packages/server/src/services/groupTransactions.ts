@@ -9,7 +9,7 @@ import { isConnectivityError } from '../db/isConnectivityError.ts';
 import { lockAvailableRows } from '../db/lockAvailableRows.ts';
 import type { ServiceContext } from './context.ts';
 import { batchServiceCalls } from './createBatcher.ts';
-import { deduplicateBy } from './search/collections.ts';
+import { deduplicateBy } from './collections.ts';
 
 const MAX_GROUP_SIZE = 100;
 // After this, the next group starts on another connection.

@@ -5,7 +5,7 @@ import type {
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 import { batchServiceCalls } from '../createBatcher.ts';
-import { groupBy } from '../search/collections.ts';
+import { groupBy } from '../collections.ts';
 import { computeCollectedCents } from './ledger.ts';
 import {
   listPaymentEvents,
