@@ -125,7 +125,9 @@ export class Vocabulary {
   }
 
   private addTypoMatches(typed: string, matches: Map<Word, WordMatch>): void {
-    const maxEdits = typed.length >= MIN_SECOND_TYPO_LENGTH ? 2 : 1;
+    // Two typos hardly ever spell a known word, and are costly to look for.
+    const maxEdits =
+      typed.length >= MIN_SECOND_TYPO_LENGTH && matches.size === 0 ? 2 : 1;
     const prefixes = this.trie.findSimilarPrefixes(typed, maxEdits);
     for (const { start, end, prefixLength, editCount } of prefixes) {
       if (editCount === 0) continue;
