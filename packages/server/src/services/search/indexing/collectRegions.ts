@@ -39,11 +39,13 @@ export function collectRegionPositions({
     const postcode = cleanName(tags['addr:postcode']).toUpperCase();
     const district = POSTCODE_DISTRICT.exec(postcode)?.[0];
     for (const label of [cleanName(tags['addr:city']), postcode, district]) {
-      if (label) positionsByCell.set(`${cell} ${label}`, { label, ...center });
+      if (!label || positionsByCell.has(`${cell} ${label}`)) continue;
+      const point = curbLocator.findFrontPoint(
+        center,
+        tags['addr:street'] ?? ''
+      );
+      positionsByCell.set(`${cell} ${label}`, { label, ...point });
     }
   }
-  return [...positionsByCell.values()].map(position => ({
-    ...position,
-    ...curbLocator.findReachablePoint(position),
-  }));
+  return [...positionsByCell.values()];
 }

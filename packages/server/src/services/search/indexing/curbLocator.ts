@@ -1,6 +1,9 @@
 // Finds the nearest point where a car may stop.
 import type { Coordinate } from '@evenfare/shared/contract/places';
-import { computeDistanceM } from '@evenfare/shared/geo/distance';
+import {
+  computeDistanceM,
+  interpolateCoordinate,
+} from '@evenfare/shared/geo/distance';
 import { computeBounds } from '../../cities/bounds.ts';
 import type { MapData, Tags } from '../../cities/mapData.ts';
 import {
@@ -16,6 +19,12 @@ const THROUGH_HIGHWAY = /^(trunk|primary|secondary)/;
 /** Well below the distance from a road at which routing refuses a point. */
 const MAX_WALK_DISTANCE_M = 150;
 const CANDIDATE_SEGMENT_COUNT = 12;
+/** Small enough to keep a point on its own lot. */
+const FRONTAGE_SHIFTS_M = [4, 8, 12];
+
+interface Curb extends Coordinate {
+  roadName: string | undefined;
+}
 
 function allowsStopping({
   highway = '',
@@ -36,26 +45,61 @@ function allowsStopping({
 }
 
 export class CurbLocator {
-  private readonly segments: SpatialIndex<Segment>;
+  private readonly segments: SpatialIndex<{ segment: Segment; tags: Tags }>;
 
   constructor(mapData: MapData) {
     const segments = listPublicRoads(mapData)
       .filter(road => allowsStopping(road.tags))
-      .flatMap(road => listSegments(road.coordinates));
-    this.segments = new SpatialIndex(segments, computeBounds);
+      .flatMap(({ coordinates, tags }) =>
+        listSegments(coordinates).map(segment => ({ segment, tags }))
+      );
+    this.segments = new SpatialIndex(segments, ({ segment }) =>
+      computeBounds(segment)
+    );
   }
 
   /** Returns `point` itself if the map has no roads. */
   findCurb(point: Coordinate): Coordinate {
-    const candidates = this.segments
-      .findNearby(point, Infinity, CANDIDATE_SEGMENT_COUNT)
-      .map(segment => projectOntoSegment(point, segment));
-    return findNearest(point, candidates) ?? point;
+    const { lat, lon } = findNearest(point, this.listCurbs(point)) ?? point;
+    return { lat, lon };
   }
 
   /** Keeps a point that is a short walk from a curb, and moves any other to one. */
   findReachablePoint(point: Coordinate): Coordinate {
     const curb = this.findCurb(point);
     return computeDistanceM(point, curb) <= MAX_WALK_DISTANCE_M ? point : curb;
+  }
+
+  /**
+   * Like `findReachablePoint`, but shifted toward `streetName` if another road is
+   * nearer. A route ends at the nearest road, which could be a back alley.
+   */
+  findFrontPoint(point: Coordinate, streetName: string): Coordinate {
+    const curbs = this.listCurbs(point);
+    const frontage = findNearest(
+      point,
+      curbs.filter(curb => curb.roadName === streetName)
+    );
+    const distanceM = frontage ? computeDistanceM(point, frontage) : Infinity;
+    if (!frontage || distanceM > MAX_WALK_DISTANCE_M)
+      return this.findReachablePoint(point);
+    if (frontage === findNearest(point, curbs)) return point;
+
+    const frontPoint = FRONTAGE_SHIFTS_M.map(shiftM =>
+      interpolateCoordinate(point, frontage, Math.min(1, shiftM / distanceM))
+    ).find(
+      shifted =>
+        findNearest(shifted, this.listCurbs(shifted))?.roadName === streetName
+    );
+    return frontPoint ?? point;
+  }
+
+  private listCurbs(point: Coordinate): Curb[] {
+    return this.segments
+      .findNearby(point, Infinity, CANDIDATE_SEGMENT_COUNT)
+      .map(({ segment, tags }) => {
+        const { lat, lon } = projectOntoSegment(point, segment);
+        return { lat, lon, roadName: tags.name };
+      });
   }
 }

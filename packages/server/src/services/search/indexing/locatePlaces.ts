@@ -57,16 +57,16 @@ function findArrivalPoint(
   mainEntrances: SpatialIndex<Coordinate>
 ): Coordinate {
   const { center, radiusM, outline, category } = place;
+  const street = findTaggedStreet(context, place);
   if (radiusM < LARGE_PLACE_RADIUS_M && category !== 'terminal') {
-    return context.curbLocator.findReachablePoint(center);
+    return street
+      ? context.curbLocator.findFrontPoint(center, street.label)
+      : context.curbLocator.findReachablePoint(center);
   }
   const entrance = mainEntrances
     .findNearby(center, radiusM)
     .find(candidate => isInsideOutline(candidate, outline));
-  const frontage = projectOntoLines(
-    center,
-    findTaggedStreet(context, place)?.lines ?? []
-  );
+  const frontage = projectOntoLines(center, street?.lines ?? []);
   const isFrontageAdjacent =
     frontage && computeDistanceM(center, frontage) <= radiusM;
   return context.curbLocator.findCurb(
