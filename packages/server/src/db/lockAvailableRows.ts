@@ -1,9 +1,6 @@
 import type { Model, ModelStatic, Transaction } from 'sequelize';
 import type { Database } from './database.ts';
-
-// Above a slow commit, and below PostgreSQL's deadlock_timeout, which could abort
-// the other transaction.
-const LOCK_TIMEOUT_MS = 750;
+import { LOCK_TIMEOUT_SQL } from './lockTimeoutSql.ts';
 
 /**
  * Locks and returns the rows in `ids` that no other transaction has locked.
@@ -20,7 +17,7 @@ export function lockAvailableRows<Row extends Model>(
     .join();
   return db.sequelize.query(
     `SELECT ${columnsSql}
-     FROM ${model.tableName}, set_config('lock_timeout', '${LOCK_TIMEOUT_MS}', true)
+     FROM ${model.tableName}, ${LOCK_TIMEOUT_SQL}
      WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED`,
     { bind: [ids], model, transaction }
   );

@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { lockRide } from '../../src/services/rides/lockRide.ts';
 import { createRideScenarios, getErrorCode } from '../support/rideScenarios.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -233,5 +233,24 @@ describe('the deadline job', () => {
 
     await server.advanceClock(300);
     expect(await getStatus(laterBooking)).toBe('no_driver');
+  });
+
+  test('gives up on a rider’s lock before the query timeout', async () => {
+    const { db, logger } = server.context;
+    const { rider, ride } = await createRiderWithRide('matching');
+    const otherBooking = await createRiderWithRide('matching');
+    const transaction = await db.sequelize.transaction();
+    onTestFinished(() => transaction.rollback());
+    await db.User.findByPk(rider.id, { transaction, lock: true });
+    const logError = vi.spyOn(logger, 'error');
+
+    await server.advanceClock(300);
+
+    const lockTimeoutError = { parent: { code: '55P03' } };
+    expect(logError.mock.lastCall[0]).toMatchObject({
+      rideId: ride.id,
+      err: lockTimeoutError,
+    });
+    expect(await getStatus(otherBooking)).toBe('no_driver');
   });
 });

@@ -2,6 +2,7 @@
 // that fails or stays locked is skipped, so it delays no other.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Op, type Transaction, type WhereAttributeHash } from 'sequelize';
+import { LOCK_TIMEOUT_SQL } from '../../db/lockTimeoutSql.ts';
 import type { RideAttributes, RideRow } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
 
@@ -33,6 +34,7 @@ async function applyToBatch(
   let rideIds: string[] = [];
   try {
     await db.sequelize.transaction(async transaction => {
+      await db.selectRows(`SELECT ${LOCK_TIMEOUT_SQL}`, [], transaction);
       const rides = await db.Ride.findAll({
         where,
         order: ['nextDeadlineAt'],
