@@ -66,6 +66,16 @@ describe('concurrent bookings', () => {
     expect(await countStatements(otherBookings)).toBe(expectedCount);
   });
 
+  test('share one reload of an invalidated catalog', async () => {
+    const invalidateCatalog = () =>
+      context.changeFeed.emit('change', { kind: 'catalog' });
+    const [firstBooking, ...otherBookings] = await prepareBookings(6);
+    invalidateCatalog();
+    const expectedCount = await countStatements([firstBooking]);
+    invalidateCatalog();
+    expect(await countStatements(otherBookings)).toBe(expectedCount);
+  });
+
   test('each get their own trip, method and hold', async () => {
     const destinations = [
       TEST_PLACES.destination,

@@ -2,6 +2,7 @@
 // hold a transaction pass it, so that a cache miss needs no second connection.
 import type { VehicleClass } from '@evenfare/shared/contract/vehicles';
 import type { Transaction } from 'sequelize';
+import { batchTransactionCalls } from '../../db/batching/batchTransactionCalls.ts';
 import type { Database } from '../../db/database.ts';
 import type { ServiceArea } from '../../db/models/cities/serviceArea.ts';
 import { publishChange } from '../../db/publishChange.ts';
@@ -47,6 +48,11 @@ async function loadCatalog(
   };
 }
 
+// The bookings of one group commit all miss the cache at once.
+const loadCatalogInBatch = batchTransactionCalls((db, _calls, transaction) =>
+  loadCatalog(db, transaction)
+);
+
 async function getCatalog(
   context: ServiceContext,
   transaction?: Transaction
@@ -55,7 +61,9 @@ async function getCatalog(
   // An invalidation during the load discards this entry, and the stale result with it.
   const entry = cacheEntries.get(context.db) ?? {};
   cacheEntries.set(context.db, entry);
-  entry.catalog ??= await loadCatalog(context.db, transaction);
+  entry.catalog ??= await (transaction
+    ? loadCatalogInBatch(context.db, null, transaction)
+    : loadCatalog(context.db));
   return entry.catalog;
 }
 
