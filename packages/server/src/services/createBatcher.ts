@@ -1,5 +1,6 @@
 // Group commit: one batch is processed at a time, and the items that arrive
 // meanwhile form the next. An idle batcher adds no delay.
+import pTimeout from 'p-timeout';
 import type { ServiceContext } from './context.ts';
 import { createUnavailableError } from './errors.ts';
 
@@ -69,4 +70,24 @@ export function batchServiceCalls<Item, Result>(
       backlogItemCount -= items.length;
     }
   };
+}
+
+// After this, the next batch starts on another connection.
+const PREVIOUS_BATCH_TIMEOUT_MS = 250;
+
+/** Like `batchServiceCalls`, for batches that may overlap: a stalled one blocks no other. */
+export function batchIndependentCalls<Item, Result>(
+  processBatch: (context: ServiceContext, items: Item[]) => Promise<Result>,
+  maxBatchSize: number
+): (context: ServiceContext, items: Item[]) => Promise<Result> {
+  const joinBatch = batchServiceCalls(async (context, items: Item[]) => {
+    const result = processBatch(context, items);
+    await pTimeout(result, {
+      milliseconds: PREVIOUS_BATCH_TIMEOUT_MS,
+      message: false,
+    });
+    return { result };
+  }, maxBatchSize);
+
+  return async (context, items) => (await joinBatch(context, items)).result;
 }

@@ -2,18 +2,15 @@
 // and with it their batched statements. A group skips locked rows and gives up
 // on any other lock. A call that it did not commit gets a transaction of its
 // own, so no call can fail or stall another.
-import pTimeout from 'p-timeout';
 import type { Model, ModelStatic, Transaction } from 'sequelize';
 import type { Database } from '../db/database.ts';
 import { isConnectivityError } from '../db/isConnectivityError.ts';
 import { lockAvailableRows } from '../db/lockAvailableRows.ts';
 import type { ServiceContext } from './context.ts';
-import { batchServiceCalls } from './createBatcher.ts';
+import { batchIndependentCalls } from './createBatcher.ts';
 import { deduplicateBy } from './collections.ts';
 
 const MAX_GROUP_SIZE = 100;
-// After this, the next group starts on another connection.
-const PREVIOUS_GROUP_TIMEOUT_MS = 250;
 
 interface RowAction<Input, Row extends Model, Result> {
   getModel: (db: Database) => ModelStatic<Row>;
@@ -85,18 +82,10 @@ export function groupTransactions<
     }
   }
 
-  const joinGroup = batchServiceCalls(async (context, inputs: Input[]) => {
-    const commit = commitGroup(context, inputs);
-    await pTimeout(commit, {
-      milliseconds: PREVIOUS_GROUP_TIMEOUT_MS,
-      message: false,
-    });
-    return { commit };
-  }, MAX_GROUP_SIZE);
+  const joinGroup = batchIndependentCalls(commitGroup, MAX_GROUP_SIZE);
 
   return async (context: ServiceContext, input: Input): Promise<Result> => {
-    const { commit } = await joinGroup(context, [input]);
-    const results = await commit;
+    const results = await joinGroup(context, [input]);
     return (
       results.get(input) ??
       context.db.sequelize.transaction(async transaction => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { lockUser } from '../../src/services/accounts/lockUser.ts';
 import { groupTransactions } from '../../src/services/groupTransactions.ts';
+import { loadRidePaymentStates } from '../../src/services/payments/loadRidePaymentStates.ts';
 import { recordOutcome } from '../../src/services/payments/recordOutcome.ts';
 import { bookRide } from '../../src/services/rides/bookRide.ts';
 import { findOrCreateRide } from '../../src/services/rides/findOrCreateRide.ts';
@@ -239,4 +240,22 @@ test('a stalled group does not block the next one', async () => {
     { group: 1 },
     { group: 2 },
   ]);
+});
+
+test('a stalled read of one ride’s payment does not block another’s', async () => {
+  const { ride } = await scenarios.createRiderWithRide('matching');
+  const loadStates = id =>
+    loadRidePaymentStates(context, [{ id, timeZone: 'UTC' }]);
+  let resumeQuery;
+  vi.spyOn(db, 'selectRows').mockImplementationOnce(
+    () => new Promise(resolve => (resumeQuery = resolve))
+  );
+  const stalledStates = loadStates(randomUUID());
+  await vi.waitUntil(() => resumeQuery, { timeout: 10_000 });
+
+  const states = await loadStates(ride.id);
+  resumeQuery([]);
+  await stalledStates;
+
+  expect(states.get(ride.id).payment).toEqual(ride.payment);
 });

@@ -4,7 +4,7 @@ import type {
 } from '@evenfare/shared/contract/payments';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
-import { batchServiceCalls } from '../createBatcher.ts';
+import { batchIndependentCalls } from '../createBatcher.ts';
 import { groupBy } from '../collections.ts';
 import { computeCollectedCents } from './ledger.ts';
 import {
@@ -66,7 +66,7 @@ async function loadRows({ db }: ServiceContext, rideIds: string[]) {
 }
 
 // The requests of one group commit all respond at once, each with a single ride.
-const loadRowsInBatch = batchServiceCalls(loadRows, MAX_BATCH_SIZE);
+const loadRowsInBatch = batchIndependentCalls(loadRows, MAX_BATCH_SIZE);
 
 /** Returns an entry for every ride, by ride id, from one statement. */
 export async function loadRidePaymentStates(
