@@ -6,9 +6,9 @@ import type { Model, ModelStatic, Transaction } from 'sequelize';
 import type { Database } from '../db/database.ts';
 import { isConnectivityError } from '../db/isConnectivityError.ts';
 import { lockAvailableRows } from '../db/lockAvailableRows.ts';
+import { deduplicateBy } from './collections.ts';
 import type { ServiceContext } from './context.ts';
 import { batchIndependentCalls } from './createBatcher.ts';
-import { deduplicateBy } from './collections.ts';
 
 const MAX_GROUP_SIZE = 100;
 

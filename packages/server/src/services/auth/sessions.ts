@@ -3,7 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Transaction, WhereOptions } from 'sequelize';
 import { publishChange } from '../../db/publishChange.ts';
 import type { ServiceContext } from '../context.ts';
-import { batchServiceCalls } from '../createBatcher.ts';
+import { batchIndependentCalls } from '../createBatcher.ts';
 import { createSessionEndedError } from '../errors.ts';
 
 export const SESSION_LIFETIME_MS = 30 * 24 * 3600_000;
@@ -67,7 +67,10 @@ async function renewSessions(
 }
 
 // Batched, so that thousands of reconnecting sockets cannot exhaust the pool.
-const renewSessionsInBatch = batchServiceCalls(renewSessions, MAX_BATCH_SIZE);
+const renewSessionsInBatch = batchIndependentCalls(
+  renewSessions,
+  MAX_BATCH_SIZE
+);
 
 export async function authenticateRider(
   context: ServiceContext,

@@ -2,7 +2,7 @@
 import path from 'node:path';
 import type { StorageSettings } from '../../config/settings.ts';
 
-export const DATASET_FORMAT_VERSION = 1;
+export const DATASET_FORMAT_VERSION = 2;
 
 export function getDatasetPaths(
   { dataDirectory }: StorageSettings,

@@ -3,9 +3,9 @@ import type {
   RidePaymentState,
 } from '@evenfare/shared/contract/payments';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
+import { groupBy } from '../collections.ts';
 import type { ServiceContext } from '../context.ts';
 import { batchIndependentCalls } from '../createBatcher.ts';
-import { groupBy } from '../collections.ts';
 import { computeCollectedCents } from './ledger.ts';
 import {
   listPaymentEvents,

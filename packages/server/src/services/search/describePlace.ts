@@ -2,9 +2,9 @@
 import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
 import { computeHeading } from '@evenfare/shared/geo/distance';
 import { isInsidePolygon } from '@evenfare/shared/rules/coverage';
+import { deduplicateBy, groupBy } from '../collections.ts';
 import type { Category } from './categories.ts';
 import type { CityIndex } from './cityIndex.ts';
-import { deduplicateBy, groupBy } from '../collections.ts';
 import { findNearbyEntries } from './findNearbyEntries.ts';
 import { computeExtent } from './geometry.ts';
 import type { SearchEntry } from './searchEntry.ts';

@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import type { RideAttributes } from '../../db/models/rides/ride.ts';
 import type { ServiceContext } from '../context.ts';
-import { batchServiceCalls } from '../createBatcher.ts';
+import { batchIndependentCalls } from '../createBatcher.ts';
 
 const MAX_BATCH_SIZE = 200;
 const TOKEN_BYTE_COUNT = 24;
@@ -22,7 +22,7 @@ async function findSharedRides({ db }: ServiceContext, shareTokens: string[]) {
 }
 
 // Batched, so that thousands of reconnecting followers cannot exhaust the pool.
-const findSharedRidesInBatch = batchServiceCalls(
+const findSharedRidesInBatch = batchIndependentCalls(
   findSharedRides,
   MAX_BATCH_SIZE
 );

@@ -1,8 +1,8 @@
 // Reads the named places of a map and merges those that are mapped more than once.
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
 import type { Tags } from '../../cities/mapData.ts';
-import { classifyPlace, type Category } from '../categories.ts';
 import { groupBy } from '../../collections.ts';
+import { classifyPlace, type Category } from '../categories.ts';
 import type { IndexingContext } from './indexingContext.ts';
 import { iterateFeatures, type MapFeature } from './mapFeatures.ts';
 import { cleanName, readAlternativeNames } from './readNames.ts';

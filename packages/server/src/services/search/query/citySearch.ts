@@ -1,7 +1,7 @@
 // One query against one city, and the kind of result that each way of reading it yields.
 import type { Coordinate } from '@evenfare/shared/contract/places';
-import type { CityIndex } from '../cityIndex.ts';
 import { deduplicateBy } from '../../collections.ts';
+import type { CityIndex } from '../cityIndex.ts';
 import type { FoundPlace } from '../describePlace.ts';
 import { matchEntries } from '../matching/matchEntries.ts';
 import type { Relevance } from '../matching/ranking.ts';
