@@ -9,7 +9,10 @@ import { acquireAdvisoryLock } from '../../src/db/advisoryLock.ts';
 import type { ServiceArea } from '../../src/db/models/cities/serviceArea.ts';
 import { updateCatalog } from '../../src/services/areas/catalog.ts';
 import { readCityFile } from '../../src/services/cities/cityFile.ts';
-import { getDatasetPaths } from '../../src/services/cities/datasetFiles.ts';
+import {
+  DATASET_FORMAT_VERSION,
+  getDatasetPaths,
+} from '../../src/services/cities/datasetFiles.ts';
 import { importCity } from '../../src/services/cities/importCity.ts';
 import type { StorageContext } from '../../src/services/context.ts';
 import { writeDemoTown } from '../demoTown/writeDemoTown.ts';
@@ -23,7 +26,9 @@ interface SeedRecord {
 
 async function computeFingerprint(cityFilePath: string): Promise<string> {
   const { mapPath, ...fields } = await readCityFile(cityFilePath);
-  const hash = createHash('sha256').update(JSON.stringify(fields));
+  const hash = createHash('sha256').update(
+    JSON.stringify([DATASET_FORMAT_VERSION, fields])
+  );
   if (existsSync(mapPath)) {
     await pipeline(createReadStream(mapPath), hash);
   }

@@ -18,7 +18,7 @@ function createAddress(number, town, postcode) {
 const MAP = createTextMap({
   drawing: `
     C1                                 2D
-    |                                   |
+    |3                                 4|
     A-----------------------------------B
   `,
   ways: {
@@ -29,6 +29,8 @@ const MAP = createTextMap({
   nodes: {
     1: createAddress('2', 'Weston', 'TV1 2RD'),
     2: createAddress('30', 'Easton', 'TV20 4BY'),
+    3: { name: 'Weston', place: 'village' },
+    4: createAddress('32', 'Testville, GW', 'GW TV20 4BY'),
   },
 });
 const westernPosition = MAP.getCoordinate('A');
@@ -52,6 +54,19 @@ test.each([
 
 test('the city may come before a street', async () => {
   expect((await searchLabels('Testville, Valley Road'))[0]).toBe('Valley Road');
+});
+
+test('a town is found before a county that the map lacks', async () => {
+  expect((await searchLabels('Weston, Northshire'))[0]).toBe('Weston');
+});
+
+test('a state in one address’s tags does not name a region', async () => {
+  const [place] = await searchPlaces(
+    '2 Church Street, Testville GW',
+    westernPosition
+  );
+
+  expect(place).toMatchObject(MAP.getCoordinate('1'));
 });
 
 test('a postcode that ends like an ordinal does not hide a house number', async () => {

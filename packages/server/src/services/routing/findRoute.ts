@@ -4,12 +4,7 @@ import {
   parseRoutePolyline,
 } from '@evenfare/shared/geo/routePolyline';
 import { CAR_COSTING, catchNoPath, type Router } from './router.ts';
-import {
-  createCurbLocation,
-  resolveCurbLocations,
-  type RouterLocation,
-} from './snapping.ts';
-import { WIDEST_SNAP } from './valhallaConfig.ts';
+import { generateSnapAttempts, type RouterLocation } from './snapping.ts';
 
 const VALHALLA_SHAPE_PRECISION = 6;
 
@@ -27,27 +22,17 @@ function requestRoute(router: Router, locations: RouterLocation[]) {
   );
 }
 
-/** Tries the nearest roads, then the nearest connected ones, then any in walking distance. */
 async function requestRouteWithRetries(
   router: Router,
   coordinates: Coordinate[]
 ) {
-  const nearestRoads = coordinates.map(coordinate => ({
-    ...createCurbLocation(coordinate),
-    minimum_reachability: 0,
-  }));
-  const response = await requestRoute(router, nearestRoads);
-  if (response) {
-    return response;
+  for await (const locations of generateSnapAttempts(router, coordinates)) {
+    const response = await requestRoute(router, locations);
+    if (response) {
+      return response;
+    }
   }
-  const curbs = await resolveCurbLocations(router, coordinates);
-  return (
-    (await requestRoute(router, curbs)) ??
-    requestRoute(
-      router,
-      curbs.map(curb => ({ ...curb, ...WIDEST_SNAP }))
-    )
-  );
+  return null;
 }
 
 /** Returns the route through `coordinates` in order, or null if there is none. */

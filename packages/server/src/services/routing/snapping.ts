@@ -1,6 +1,7 @@
 // Which roads a location may snap to.
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import { CAR_COSTING, type Router } from './router.ts';
+import { WIDEST_SNAP } from './valhallaConfig.ts';
 
 export interface RouterLocation extends Coordinate {
   search_filter?: Record<string, string | boolean>;
@@ -48,4 +49,24 @@ export async function resolveCurbLocations(
   return coordinates.map((coordinate, index) =>
     createCurbLocation(coordinate, { allowsBridge: !isSnappable[index] })
   );
+}
+
+/**
+ * Yields ways to snap a trip, cheapest and closest first: to the nearest roads,
+ * to the nearest connected ones, then to any in walking distance.
+ */
+export async function* generateSnapAttempts(
+  router: Router,
+  coordinates: Coordinate[]
+): AsyncGenerator<RouterLocation[]> {
+  yield coordinates.map(coordinate => ({
+    ...createCurbLocation(coordinate),
+    minimum_reachability: 0,
+  }));
+  const curbs = await resolveCurbLocations(router, coordinates);
+  yield curbs;
+  // One at a time, because a wide snap can move a place that is on a good road.
+  for (const [index, curb] of curbs.entries()) {
+    yield curbs.with(index, { ...curb, ...WIDEST_SNAP });
+  }
 }

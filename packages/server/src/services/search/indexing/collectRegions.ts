@@ -14,7 +14,7 @@ const REGION_KEYS = [
 /** One position is kept for each cell of about 500 m. */
 const CELLS_PER_DEGREE = 200;
 // The part that names a district: "NP20" of "NP20 2BY", "3511" of "3511AB".
-const POSTCODE_DISTRICT = /^\d+|^\w+/;
+const POSTCODE_DISTRICT = /^\d+|\b[A-Z]*\d\w*/;
 
 export function collectRegionNames({ nodes, ways }: MapData): string[] {
   const names = new Set<string | undefined>();
@@ -38,7 +38,11 @@ export function collectRegionPositions({
       .join();
     const postcode = cleanName(tags['addr:postcode']).toUpperCase();
     const district = POSTCODE_DISTRICT.exec(postcode)?.[0];
-    for (const label of [cleanName(tags['addr:city']), postcode, district]) {
+    for (const label of [
+      cleanName(tags['addr:city']),
+      district && postcode,
+      district,
+    ]) {
       if (!label || positionsByCell.has(`${cell} ${label}`)) continue;
       const point = curbLocator.findFrontPoint(
         center,

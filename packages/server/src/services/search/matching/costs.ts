@@ -40,6 +40,7 @@ export const COSTS = {
   unknownNumber: 0.42,
   unusualReading: 0.5,
   missingConnector: 0.15,
+  fillerAsSubject: 0.2,
 
   perDistanceDoubling: 0.09,
   /** Above `unknownNumber`: an estimate in the named town beats a match elsewhere. */

@@ -17,12 +17,13 @@ function listPhrases(words: string[]): string[] {
   );
 }
 
-/** Returns the smallest one, other than the whole city. */
+/** Returns the smallest one, other than the whole city, which may be tagged as "Leeds, UK". */
 export function findNamedRegion({
   city: { area, lexicon, regions },
   subject,
   qualifiers,
 }: CitySearch): { name: string; positions: Coordinate[] } | undefined {
+  const cityName = lexicon.tokenize(area.name).join('');
   const addressEnding = /\d/.test(subject)
     ? lexicon.tokenize(subject).slice(MIN_ADDRESS_WORD_COUNT)
     : [];
@@ -33,9 +34,7 @@ export function findNamedRegion({
     .flatMap(listPhrases)
     .flatMap(name => {
       const positions = regions.get(name);
-      return positions && name !== lexicon.tokenize(area.name).join('')
-        ? { name, positions }
-        : [];
+      return positions && !name.startsWith(cityName) ? { name, positions } : [];
     });
   return findMinimum(namedRegions, ({ positions }) => positions.length);
 }

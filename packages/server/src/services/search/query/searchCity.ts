@@ -60,9 +60,9 @@ function computeRegionCost(positions: Coordinate[], point: Coordinate): number {
 }
 
 /** Moves a city, postcode or country from the front to the end: "Leeds, Park Row". */
-function moveLeadingFiller(search: CitySearch): CitySearch {
+function moveLeadingFiller(search: CitySearch): CitySearch | null {
   const { lexicon, names } = search.city;
-  if (search.qualifiers.length === 0) return search;
+  if (search.qualifiers.length === 0) return null;
   const sections = [search.subject, ...search.qualifiers];
   const subjectIndex = sections.findIndex((section, index) =>
     tokenizePhrase(lexicon, section, 'required').some(token => {
@@ -74,7 +74,7 @@ function moveLeadingFiller(search: CitySearch): CitySearch {
       );
     })
   );
-  if (subjectIndex <= 0) return search;
+  if (subjectIndex <= 0) return null;
   const text = [
     ...sections.slice(subjectIndex),
     ...sections.slice(0, subjectIndex),
@@ -82,8 +82,7 @@ function moveLeadingFiller(search: CitySearch): CitySearch {
   return { ...search, ...parseQuery(text, lexicon) };
 }
 
-export function searchCity(typedSearch: CitySearch): Suggestion[] {
-  const search = moveLeadingFiller(typedSearch);
+function suggestInRegion(search: CitySearch): Suggestion[] {
   const region = findNamedRegion(search);
   if (!region) return suggestPlaces(search);
 
@@ -98,4 +97,18 @@ export function searchCity(typedSearch: CitySearch): Suggestion[] {
     const cost = isNamesake ? 0 : computeRegionCost(region.positions, point);
     return { ...suggestion, score: suggestion.score - cost };
   });
+}
+
+export function searchCity(search: CitySearch): Suggestion[] {
+  const suggestions = suggestInRegion(search);
+  const reorderedSearch = moveLeadingFiller(search);
+  if (!reorderedSearch) return suggestions;
+  return [
+    ...suggestInRegion(reorderedSearch),
+    // The town itself may still be meant: "Rogerstone, Gwent".
+    ...suggestions.map(suggestion => ({
+      ...suggestion,
+      score: suggestion.score - COSTS.fillerAsSubject,
+    })),
+  ];
 }
