@@ -4,6 +4,14 @@ import type { Coordinate } from '../contract/places.ts';
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** The length of a degree of latitude. */
+export const METERS_PER_DEGREE = 111_195;
+
+/** The length of a degree of longitude at `lat`, relative to one of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
 export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   const latDelta = (to.lat - from.lat) * RADIANS_PER_DEGREE;
   const lonDelta = (to.lon - from.lon) * RADIANS_PER_DEGREE;

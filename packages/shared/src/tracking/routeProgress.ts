@@ -1,6 +1,10 @@
 // Locates a car and its waypoints along a route.
 import type { Coordinate } from '../contract/places.ts';
-import { computeDistanceM, interpolateCoordinate } from '../geo/distance.ts';
+import {
+  computeDistanceM,
+  getLongitudeScale,
+  interpolateCoordinate,
+} from '../geo/distance.ts';
 import { parseRoutePolyline } from '../geo/routePolyline.ts';
 
 /** Covers GPS error and the width of a road. */
@@ -29,7 +33,7 @@ function projectOntoSegment(
   end: Coordinate,
   coordinate: Coordinate
 ): Coordinate {
-  const lonScale = Math.cos((start.lat * Math.PI) / 180);
+  const lonScale = getLongitudeScale(start.lat);
   const segmentX = (end.lon - start.lon) * lonScale;
   const segmentY = end.lat - start.lat;
   const squaredLength = segmentX ** 2 + segmentY ** 2;

@@ -1,5 +1,6 @@
 // Draws a route's shape and its waypoint markers.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import { getLongitudeScale } from '@evenfare/shared/geo/distance';
 import type { Receipt, ReceiptWaypoint } from './receipt.ts';
 import { COLORS, drawText } from './receiptText.ts';
 
@@ -31,7 +32,7 @@ function computeRange(values: number[]) {
 function createProjection(coordinates: Coordinate[], frame: Frame) {
   const latRange = computeRange(coordinates.map(({ lat }) => lat));
   const lonRange = computeRange(coordinates.map(({ lon }) => lon));
-  const lonFactor = Math.cos((latRange.center * Math.PI) / 180);
+  const lonFactor = getLongitudeScale(latRange.center);
   const scale = Math.min(
     (frame.width - 2 * PADDING) / (lonRange.span * lonFactor),
     (frame.height - 2 * PADDING) / latRange.span

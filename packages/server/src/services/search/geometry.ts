@@ -2,20 +2,14 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import {
   computeDistanceM,
+  getLongitudeScale,
   interpolateCoordinate,
 } from '@evenfare/shared/geo/distance';
 import { isInsidePolygon } from '@evenfare/shared/rules/coverage';
 import { computeBounds } from '../cities/bounds.ts';
 import { findMinimum } from '../collections.ts';
 
-export const METERS_PER_DEGREE = 111_195;
-
 export type Segment = [start: Coordinate, end: Coordinate];
-
-/** The length of a degree of longitude relative to a degree of latitude. */
-export function getLongitudeScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
-}
 
 export function listSegments(line: Coordinate[]): Segment[] {
   return line.slice(1).map((end, index) => [line[index] ?? end, end]);

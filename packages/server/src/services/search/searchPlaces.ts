@@ -1,12 +1,15 @@
 // Searches every active city for addresses, streets, intersections and named places.
 import type { Coordinate, PlaceResult } from '@evenfare/shared/contract/places';
 import { computeDistanceM } from '@evenfare/shared/geo/distance';
-import { deduplicateBy } from '../collections.ts';
 import type { ServiceContext } from '../context.ts';
 import type { CityIndex } from './cityIndex.ts';
 import { listActiveCityIndexes } from './cityIndexCache.ts';
 import { describeDistinctPlaces } from './describePlace.ts';
-import { removeWeakGuesses, selectBest } from './matching/ranking.ts';
+import {
+  keepBestOfEachKey,
+  removeWeakGuesses,
+  selectBest,
+} from './matching/ranking.ts';
 import {
   RESULT_COUNT,
   type CitySearch,
@@ -83,10 +86,7 @@ export function searchIndexes(
       allowsUnknownWord: false,
     }))
   );
-  const distinctSuggestions = deduplicateBy(
-    suggestions.sort((a, b) => b.score - a.score),
-    formatPlaceKey
-  );
+  const distinctSuggestions = keepBestOfEachKey(suggestions, formatPlaceKey);
   const bestSuggestions = removeWeakGuesses(
     selectBest(distinctSuggestions, RESULT_COUNT)
   );

@@ -1,6 +1,9 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import {
+  getLongitudeScale,
+  METERS_PER_DEGREE,
+} from '@evenfare/shared/geo/distance';
 import type { Database } from '../../db/database.ts';
-import { getLongitudeScale, METERS_PER_DEGREE } from './geometry.ts';
 import type { SearchAddress } from './searchEntry.ts';
 
 /** Searches the square that extends `radiusM` from `point`. */

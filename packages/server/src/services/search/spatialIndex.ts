@@ -1,8 +1,11 @@
 // An immutable R-tree of items with bounding boxes, queried in meters.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import {
+  getLongitudeScale,
+  METERS_PER_DEGREE,
+} from '@evenfare/shared/geo/distance';
 import Flatbush from 'flatbush';
 import type { Bounds } from '../cities/bounds.ts';
-import { getLongitudeScale, METERS_PER_DEGREE } from './geometry.ts';
 
 export class SpatialIndex<Item> {
   private readonly items: Item[];

@@ -1,11 +1,8 @@
 import type { Coordinate } from '@evenfare/shared/contract/places';
 import type { NearbyVehicle } from '@evenfare/shared/contract/vehicles';
+import { METERS_PER_DEGREE } from '@evenfare/shared/geo/distance';
 import type { ServiceContext } from '../context.ts';
-import {
-  getLongitudeScale,
-  listGridCellsWithin,
-  METERS_PER_DEGREE,
-} from './grid.ts';
+import { getBoundedLongitudeScale, listGridCellsWithin } from './grid.ts';
 import { getReportCutoff } from './vehicleReports.ts';
 
 /** Tried in order, so that a search in a dense fleet reads few rows. */
@@ -39,7 +36,7 @@ export function findFreeCars(
   return db.selectRows<NearbyVehicle>(NEAREST_CARS_SQL, [
     origin.lon,
     origin.lat,
-    getLongitudeScale(origin.lat),
+    getBoundedLongitudeScale(origin.lat),
     listGridCellsWithin(origin, radiusM),
     vehicleClassIds,
     getReportCutoff(clock.now()),

@@ -1,7 +1,9 @@
 // A fixed grid over the globe, whose cells index the cars' positions.
 import type { Coordinate } from '@evenfare/shared/contract/places';
-
-export const METERS_PER_DEGREE = 111_195;
+import {
+  getLongitudeScale,
+  METERS_PER_DEGREE,
+} from '@evenfare/shared/geo/distance';
 
 const CELLS_PER_DEGREE = 100;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE + 1;
@@ -16,9 +18,8 @@ function getColumnIndex(lon: number): number {
   return Math.floor((lon + 180) * CELLS_PER_DEGREE);
 }
 
-/** The length of a degree of longitude at `lat`, relative to one of latitude. */
-export function getLongitudeScale(lat: number): number {
-  return Math.max(MIN_LONGITUDE_SCALE, Math.cos((lat * Math.PI) / 180));
+export function getBoundedLongitudeScale(lat: number): number {
+  return Math.max(MIN_LONGITUDE_SCALE, getLongitudeScale(lat));
 }
 
 export function getGridCell({ lat, lon }: Coordinate): number {
@@ -30,7 +31,7 @@ export function listGridCellsWithin(
   radiusM: number
 ): number[] {
   const latRadius = radiusM / METERS_PER_DEGREE;
-  const lonRadius = latRadius / getLongitudeScale(lat);
+  const lonRadius = latRadius / getBoundedLongitudeScale(lat);
   const firstRow = getRowIndex(lat - latRadius);
   const lastRow = getRowIndex(lat + latRadius);
   const firstColumn = getColumnIndex(lon - lonRadius);

@@ -1,4 +1,5 @@
 // Closes open lines into rings by following the perimeter of a rectangular frame.
+import { getLongitudeScale } from '@evenfare/shared/geo/distance';
 import type { Bounds } from '../bounds.ts';
 import { joinLines } from './joinLines.ts';
 import { getEndpoints, type Line, type Position } from './positions.ts';
@@ -24,7 +25,7 @@ export function listCorners({ south, west, north, east }: Bounds): Line {
 
 /** `inset` is in degrees of latitude, and negative outside `bounds`. */
 export function findNearestSide([lon, lat]: Position, bounds: Bounds) {
-  const lonScale = Math.cos((lat * Math.PI) / 180);
+  const lonScale = getLongitudeScale(lat);
   const sides = [
     { side: 'north', inset: bounds.north - lat },
     { side: 'east', inset: (bounds.east - lon) * lonScale },

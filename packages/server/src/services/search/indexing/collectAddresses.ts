@@ -35,7 +35,7 @@ export function collectAddresses({
     const street = resolveStreet(streetDirectory, feature);
     if (!street) continue;
     const { tags, center } = feature;
-    const { lat, lon } = curbLocator.findFrontPoint(center, street.label);
+    const { lat, lon } = curbLocator.findReachablePoint(center, street.label);
     const addresses =
       'addr:street' in tags ? taggedAddresses : inferredAddresses;
     for (const { number, suffix } of parseHouseNumbers(

@@ -44,10 +44,7 @@ export function collectRegionPositions({
       district,
     ]) {
       if (!label || positionsByCell.has(`${cell} ${label}`)) continue;
-      const point = curbLocator.findFrontPoint(
-        center,
-        tags['addr:street'] ?? ''
-      );
+      const point = curbLocator.findReachablePoint(center, tags['addr:street']);
       positionsByCell.set(`${cell} ${label}`, { label, ...point });
     }
   }

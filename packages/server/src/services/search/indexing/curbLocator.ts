@@ -64,26 +64,24 @@ export class CurbLocator {
     return { lat, lon };
   }
 
-  /** Keeps a point that is a short walk from a curb, and moves any other to one. */
-  findReachablePoint(point: Coordinate): Coordinate {
-    const curb = this.findCurb(point);
-    return computeDistanceM(point, curb) <= MAX_WALK_DISTANCE_M ? point : curb;
-  }
-
   /**
-   * Like `findReachablePoint`, but shifted toward `streetName` if another road is
-   * nearer. A route ends at the nearest road, which could be a back alley.
+   * Moves a point that is beyond a short walk from any curb to the nearest one.
+   * Any other is shifted toward `streetName` if another road is nearer, because
+   * a route ends at the nearest road, which could be a back alley.
    */
-  findFrontPoint(point: Coordinate, streetName: string): Coordinate {
+  findReachablePoint(point: Coordinate, streetName = ''): Coordinate {
     const curbs = this.listCurbs(point);
+    const nearestCurb = findNearest(point, curbs) ?? point;
+    if (computeDistanceM(point, nearestCurb) > MAX_WALK_DISTANCE_M) {
+      return { lat: nearestCurb.lat, lon: nearestCurb.lon };
+    }
     const frontage = findNearest(
       point,
       curbs.filter(curb => curb.roadName === streetName)
     );
-    const distanceM = frontage ? computeDistanceM(point, frontage) : Infinity;
-    if (!frontage || distanceM > MAX_WALK_DISTANCE_M)
-      return this.findReachablePoint(point);
-    if (frontage === findNearest(point, curbs)) return point;
+    if (!frontage || frontage === nearestCurb) return point;
+    const distanceM = computeDistanceM(point, frontage);
+    if (distanceM > MAX_WALK_DISTANCE_M) return point;
 
     const frontPoint = FRONTAGE_SHIFTS_M.map(shiftM =>
       interpolateCoordinate(point, frontage, Math.min(1, shiftM / distanceM))

@@ -59,9 +59,7 @@ function findArrivalPoint(
   const { center, radiusM, outline, category } = place;
   const street = findTaggedStreet(context, place);
   if (radiusM < LARGE_PLACE_RADIUS_M && category !== 'terminal') {
-    return street
-      ? context.curbLocator.findFrontPoint(center, street.label)
-      : context.curbLocator.findReachablePoint(center);
+    return context.curbLocator.findReachablePoint(center, street?.label);
   }
   const entrance = mainEntrances
     .findNearby(center, radiusM)

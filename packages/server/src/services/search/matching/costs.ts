@@ -27,7 +27,6 @@ export const COSTS = {
   missingStopWord: 0.01,
   missingFirstWord: 0.1,
   onlyGenericWords: 0.4,
-  onlyCategoryWords: 0.2,
 
   wordGap: 0.02,
   wordInversion: 0.12,

@@ -1,8 +1,7 @@
 // Finds the entries whose names best match a list of tokens, however they are spaced.
-import { deduplicateBy } from '../../collections.ts';
 import { COSTS } from './costs.ts';
 import type { NameIndex } from './nameIndex.ts';
-import { selectBest } from './ranking.ts';
+import { keepBestOfEachKey, selectBest } from './ranking.ts';
 import {
   scoreCandidates,
   type EntryMatch,
@@ -47,8 +46,8 @@ export function matchEntries(
       }))
   );
   if (respacedMatches.length === 0) return matches;
-  const bestOfEachEntry = deduplicateBy(
-    [...matches, ...respacedMatches].sort((a, b) => b.score - a.score),
+  const bestOfEachEntry = keepBestOfEachKey(
+    [...matches, ...respacedMatches],
     match => match.entry
   );
   return selectBest(bestOfEachEntry, scope.matchCount);

@@ -1,8 +1,11 @@
 // Picks the most important and nearest of many entries. One typed letter can
 // match tens of thousands, so this reads flat arrays instead of entry objects.
 import type { Coordinate } from '@evenfare/shared/contract/places';
+import {
+  getLongitudeScale,
+  METERS_PER_DEGREE,
+} from '@evenfare/shared/geo/distance';
 import FlatQueue from 'flatqueue';
-import { getLongitudeScale, METERS_PER_DEGREE } from '../geometry.ts';
 import type { SearchEntry } from '../searchEntry.ts';
 import { computeImportanceFactor, computeWeightedDistance } from './ranking.ts';
 

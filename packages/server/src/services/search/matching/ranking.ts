@@ -1,4 +1,5 @@
 // Scores importance and nearness, and selects the best matches.
+import { deduplicateBy } from '../../collections.ts';
 import { COSTS, IMPORTANCE_WEIGHT } from './costs.ts';
 
 export interface Relevance {
@@ -70,6 +71,16 @@ export function selectBest<Match extends Relevance>(
       (match, index) =>
         index < RESERVED_WHOLE_MATCH_COUNT || selected.has(match)
     );
+}
+
+export function keepBestOfEachKey<Match extends Relevance>(
+  matches: Match[],
+  getKey: (match: Match) => unknown
+): Match[] {
+  return deduplicateBy(
+    matches.toSorted((a, b) => b.score - a.score),
+    getKey
+  );
 }
 
 export function removeWeakGuesses<Match extends Relevance>(
